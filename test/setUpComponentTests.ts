@@ -6,3 +6,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Transitions, toasts and the test countdown run on timers that must not outlive a test.
+jest.useFakeTimers();

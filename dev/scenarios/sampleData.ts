@@ -1,0 +1,52 @@
+import { BUILT_IN_THEMES } from '../../src/data/builtInThemes';
+import type { Theme } from '../../src/domain/theme/theme';
+import type { TestResult } from '../../src/domain/typing-test/testResult';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+const SAMPLE_NAMES = ['Peach Fizz', 'Night Shift', 'Mint Tea', 'Deep End', 'Paper Moon'];
+
+function pickCyclically<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length] as Item;
+}
+
+/** Returns themes that pair a built-in theme's colours with another's font, newest first. */
+export function createSampleThemes(themeCount: number): Theme[] {
+  return Array.from({ length: themeCount }, (_, index) => {
+    const { fontFamily, fontSize } = pickCyclically(BUILT_IN_THEMES, index + 4);
+    const cycle = Math.floor(index / SAMPLE_NAMES.length);
+    const timestamp = new Date(Date.now() - (index + 1) * HOUR_MS).toISOString();
+    return {
+      ...pickCyclically(BUILT_IN_THEMES, index * 7 + 12),
+      id: `sample-${index}`,
+      name: pickCyclically(SAMPLE_NAMES, index) + (cycle === 0 ? '' : ` ${cycle + 1}`),
+      builtIn: false,
+      fontFamily,
+      fontSize,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    };
+  });
+}
+
+/** Returns results that improve from about 40 to 55 WPM, newest first. */
+export function createSampleResults(resultCount: number): TestResult[] {
+  return Array.from({ length: resultCount }, (_, index) => {
+    const durationSec = pickCyclically([60, 60, 30, 120, 60] as const, index);
+    const trendWpm = 53 - (11 * index) / resultCount + 1.8 * Math.cos(index * 2.3);
+    const correctChars = Math.round((trendWpm * durationSec) / 12);
+    const typedChars = correctChars + pickCyclically([8, 12, 3, 31, 10, 5], index);
+    return {
+      id: `sample-${index}`,
+      completedAt: new Date(Date.now() - (index * 19.3 + 0.5) * HOUR_MS).toISOString(),
+      durationSec,
+      elapsedSec: durationSec,
+      wpm: (correctChars * 12) / durationSec,
+      accuracy: Math.round((correctChars / typedChars) * 1000) / 10,
+      correctChars,
+      typedChars,
+      passageId: 'sample',
+      feedback: 'Quick fingers',
+    };
+  });
+}

@@ -1,0 +1,35 @@
+import { useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/ToastHost';
+import { ServicesContext, type Services } from './context/services';
+import { ThemeStoreContext } from './context/store';
+import { CrashScreen } from './screens/startup/CrashScreen';
+import { Startup } from './screens/startup/Startup';
+import { ThemeStore } from './storage/ThemeStore';
+import { AppThemeProvider } from './styles/appTheme';
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const themeStore = useMemo(() => new ThemeStore(services.sharedStorage), [services]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppThemeProvider>
+          <ServicesContext value={services}>
+            <ThemeStoreContext value={themeStore}>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <Startup>
+                  {initialRouteName => <RootNavigator initialRouteName={initialRouteName} />}
+                </Startup>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeStoreContext>
+          </ServicesContext>
+        </AppThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { useColors } from '../styles/appTheme';
+import { MOTION_DURATION_MS, OVERLAY_SHADOW, PAGE_MARGIN, RADIUS, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import type { ToastContent } from './toast';
+
+/** Keeps a toast above the tab bar, and clear of the buttons in the headers. */
+const BOTTOM_OFFSET = 72;
+const MAX_WIDTH = 420;
+
+const KIND_ICONS = {
+  success: { name: 'checkmark-circle', color: 'correct' },
+  error: { name: 'alert-circle', color: 'destructive' },
+  info: { name: 'information-circle', color: 'link' },
+} as const;
+
+function ToastCard({ kind = 'success', title, detail, action }: ToastContent): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.divider }]}>
+        <Icon {...KIND_ICONS[kind]} size={22} />
+        <View style={styles.text}>
+          <AppText variant="row">{title}</AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Button
+            compact
+            variant="plain"
+            label={action.label}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+// A hidden toast renders nothing, so that screen readers cannot reach its text or action.
+const TOAST_CONFIG: ToastConfig = {
+  app: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null),
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', maxWidth: MAX_WIDTH, paddingHorizontal: PAGE_MARGIN },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  text: { flex: 1, paddingVertical: SPACING.lg },
+});

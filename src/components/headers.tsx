@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { strings } from '../localization/strings';
+import { MIN_TARGET_SIZE, PAGE_MARGIN, SPACING } from '../styles/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface TitleProps {
+  title: string;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+/** The large title of a tab. It is the first item of the scrolling content. */
+export function ScreenTitle({ title, children }: TitleProps): ReactElement {
+  return (
+    <View style={styles.screenTitle}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.fill}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+export function SectionTitle({ title, children }: TitleProps): ReactElement {
+  return (
+    <View style={styles.sectionTitle}>
+      <AppText role="heading" variant="section">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label={strings.common.back}
+      onPress={() => navigation.goBack()}
+      style={styles.backButton}
+    />
+  );
+}
+
+interface NavigationHeaderProps {
+  title: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The pinned bar of a pushed screen. */
+export function NavigationHeader({
+  title,
+  leading = <BackButton />,
+  trailing,
+}: NavigationHeaderProps): ReactElement {
+  return (
+    <View style={styles.navigationHeader}>
+      <View style={styles.leading}>{leading}</View>
+      <AppText
+        role="heading"
+        variant="button"
+        centered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.navigationTitle}
+      >
+        {title}
+      </AppText>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  screenTitle: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
+  sectionTitle: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  navigationHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  leading: { flex: 1, minWidth: MIN_TARGET_SIZE, flexDirection: 'row' },
+  trailing: { flex: 1, minWidth: MIN_TARGET_SIZE, flexDirection: 'row-reverse' },
+  navigationTitle: { flexShrink: 1 },
+  // Aligns the chevron, not its touch target, with the page margin.
+  backButton: { marginLeft: -SPACING.md },
+});

@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { TestDurationSec } from '../domain/settings/settings';
+import type { ThemeStyle } from '../domain/theme/theme';
+
+export type ThemeEditorParams =
+  | { mode: 'create' }
+  | { mode: 'edit'; themeId: string }
+  | { mode: 'duplicate'; themeId: string }
+  | { mode: 'import'; name: string; style: ThemeStyle };
+
+export type TabParamList = {
+  Themes: undefined;
+  SpeedTest: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Setup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ThemeDetail: { themeId: string };
+  ThemeEditor: ThemeEditorParams;
+  ThemeImport: undefined;
+  TestRun: { durationSec: TestDurationSec };
+  KeyboardLayout: undefined;
+  About: undefined;
+  License: { licenseId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

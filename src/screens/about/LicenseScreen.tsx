@@ -1,0 +1,3 @@
+export function LicenseScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KeyboardLayoutScreen(): null {
+  return null;
+}

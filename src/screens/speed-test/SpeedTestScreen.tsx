@@ -1,0 +1,3 @@
+export function SpeedTestScreen(): null {
+  return null;
+}

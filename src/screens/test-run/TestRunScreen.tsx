@@ -1,0 +1,3 @@
+export function TestRunScreen(): null {
+  return null;
+}

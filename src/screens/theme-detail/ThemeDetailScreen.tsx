@@ -1,0 +1,3 @@
+export function ThemeDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThemeEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThemeImportScreen(): null {
+  return null;
+}
