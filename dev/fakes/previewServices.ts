@@ -1,19 +1,16 @@
 import type { Services } from '../../src/context/services';
+import { browserFiles } from './browserFiles';
 import { createBrowserStorage } from './browserStorage';
 import { CssLinearGradient } from './CssLinearGradient';
+import { createSimulatedKeyboardStatus } from './simulatedKeyboardStatus';
 
 export function createPreviewServices(parameters: URLSearchParams): Services {
+  const platform = parameters.get('platform') === 'android' ? 'android' : 'ios';
   return {
-    platform: parameters.get('platform') === 'android' ? 'android' : 'ios',
+    platform,
     sharedStorage: createBrowserStorage(parameters),
-    keyboardStatus: {
-      isKeyboardEnabled: async () =>
-        parameters.has('scenario') || parameters.get('keyboard') === 'on',
-      isKeyboardSelected: async () => null,
-      hasFullAccess: async () => false,
-      openSettings: async () => {},
-      showKeyboardPicker: async () => {},
-    },
+    keyboardStatus: createSimulatedKeyboardStatus(platform, parameters),
+    files: browserFiles,
     shareText: message => navigator.clipboard.writeText(message),
     LinearGradient: CssLinearGradient,
   };

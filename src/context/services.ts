@@ -12,6 +12,20 @@ export interface KeyboardStatusService {
   showKeyboardPicker(): Promise<void>;
 }
 
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+  /** Deletes any temporary copy. The user's own file is never changed. */
+  release(): Promise<void>;
+}
+
+export interface FileService {
+  /** Opens the system share sheet with a JSON file. Resolves true if the system confirms a share. */
+  shareJsonFile(fileName: string, json: string): Promise<boolean>;
+  /** Opens the system file picker. Resolves null if the user cancels. */
+  pickJsonFile(): Promise<PickedFile | null>;
+}
+
 export interface LinearGradientProps extends ViewProps {
   /** From top to bottom. */
   colors: (string | number)[];
@@ -22,6 +36,7 @@ export interface Services {
   platform: 'ios' | 'android';
   sharedStorage: SharedStorage;
   keyboardStatus: KeyboardStatusService;
+  files: FileService;
   /** Opens the system share sheet with `message`. */
   shareText(message: string): Promise<void>;
   LinearGradient: ComponentType<LinearGradientProps>;
