@@ -1,8 +1,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import path from 'node:path';
+
 import { renderIcons } from './renderIcons';
 
-for (const [path, png] of renderIcons()) {
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, png);
+const outputDirectory = process.argv[2] ?? '.';
+
+for (const [iconPath, png] of renderIcons()) {
+  const outputPath = path.join(outputDirectory, iconPath);
+  mkdirSync(path.dirname(outputPath), { recursive: true });
+  writeFileSync(outputPath, png);
 }
