@@ -4,8 +4,7 @@ export const setupStrings = {
   subtitles: {
     ios: "Three steps and it's in every app.",
     android: "Two steps and it's in every app.",
-    iosEnabled: 'Keyhue is on. One step to go.',
-    androidEnabled: 'Keyhue is on. One step to go.',
+    enabled: 'Keyhue is on. Now switch to it.',
     ready: 'Keyhue is your keyboard in every app.',
   },
   steps: {
@@ -41,6 +40,7 @@ export const setupStrings = {
   testField: 'Test it here',
   testFieldHint: 'What you type here is never saved',
   done: 'Done',
+  unsavedDetail: 'This guide may show again next time.',
   banner: {
     title: 'Keyhue is off',
     message: 'Turn it on to use your theme.',

@@ -9,6 +9,7 @@ import { KeyboardStatusProvider } from '../context/keyboardStatus';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicenseScreen } from '../screens/about/LicenseScreen';
 import { KeyboardLayoutScreen } from '../screens/settings/KeyboardLayoutScreen';
+import { RestoreSummaryScreen } from '../screens/settings/RestoreSummaryScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { TestRunScreen } from '../screens/test-run/TestRunScreen';
 import { ThemeDetailScreen } from '../screens/theme-detail/ThemeDetailScreen';
@@ -62,6 +63,7 @@ export function RootNavigator({
           <Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
           <Stack.Screen name="TestRun" component={TestRunScreen} />
           <Stack.Screen name="KeyboardLayout" component={KeyboardLayoutScreen} />
+          <Stack.Screen name="RestoreSummary" component={RestoreSummaryScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="License" component={LicenseScreen} />
         </Stack.Navigator>

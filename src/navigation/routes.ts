@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { TestDurationSec } from '../domain/settings/settings';
 import type { ThemeStyle } from '../domain/theme/theme';
+import type { RestoreCounts } from '../storage/backup/backupOperations';
 
 export type ThemeEditorParams =
   | { mode: 'create' }
@@ -25,6 +26,7 @@ export type RootStackParamList = {
   ThemeImport: undefined;
   TestRun: { durationSec: TestDurationSec };
   KeyboardLayout: undefined;
+  RestoreSummary: { backupCreatedAt: string; counts: RestoreCounts };
   About: undefined;
   License: { licenseId: string };
 };
