@@ -31,7 +31,7 @@ export default defineConfig({
   ],
   webServer: {
     // A development build keeps React's warnings, which fail a test.
-    command: `vite build --mode development --minify false --logLevel warn ${viteOptions} && vite preview --port ${port} --strictPort ${viteOptions}`,
+    command: `vite build --mode development --minify false --logLevel error ${viteOptions} && vite preview --port ${port} --strictPort ${viteOptions}`,
     env: { NODE_ENV: 'development' },
     port,
     timeout: 300_000,

@@ -53,7 +53,7 @@ export function ConfirmDialog({
           style={StyleSheet.absoluteFill}
           onPress={onCancel}
         />
-        <CardSurface style={styles.dialog} onAccessibilityEscape={onCancel}>
+        <CardSurface testID="dialog" style={styles.dialog} onAccessibilityEscape={onCancel}>
           <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
             <AppText role="heading" variant="section" centered>
               {title}

@@ -11,7 +11,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import type { ToastContent } from './toast';
 
-/** Keeps a toast above the tab bar, and clear of the buttons in the headers. */
+/** These offsets keep a toast clear of a screen's header and of the tab bar. */
+const TOP_OFFSET = 56;
 const BOTTOM_OFFSET = 72;
 const MAX_WIDTH = 420;
 
@@ -24,7 +25,7 @@ const KIND_ICONS = {
 function ToastCard({ kind = 'success', title, detail, action }: ToastContent): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !action && styles.untouchable]}>
       <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.divider }]}>
         <Icon {...KIND_ICONS[kind]} size={22} />
         <View style={styles.text}>
@@ -62,7 +63,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
+      topOffset={insets.top + TOP_OFFSET}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration }}
     />
@@ -71,6 +72,7 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { width: '100%', maxWidth: MAX_WIDTH, paddingHorizontal: PAGE_MARGIN },
+  untouchable: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

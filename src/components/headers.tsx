@@ -8,6 +8,9 @@ import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** Room for two icon buttons or one text button beside a centred title. */
+const HEADER_SIDE_WIDTH = 80;
+
 interface TitleProps {
   title: string;
   /** Controls at the trailing edge. */
@@ -107,8 +110,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: SPACING.xs,
   },
-  leading: { flex: 1, minWidth: MIN_TARGET_SIZE, flexDirection: 'row' },
-  trailing: { flex: 1, minWidth: MIN_TARGET_SIZE, flexDirection: 'row-reverse' },
+  leading: { flex: 1, minWidth: HEADER_SIDE_WIDTH, flexDirection: 'row' },
+  trailing: { flex: 1, minWidth: HEADER_SIDE_WIDTH, flexDirection: 'row-reverse' },
   navigationTitle: { flexShrink: 1 },
   // Aligns the chevron, not its touch target, with the page margin.
   backButton: { marginLeft: -SPACING.md },

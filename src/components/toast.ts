@@ -19,6 +19,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'app',
     props: content,
+    // An action stays within reach of a thumb; other toasts stay clear of any keyboard.
+    position: content.action ? 'bottom' : 'top',
     visibilityTime: isLong ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
   });
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);

@@ -18,7 +18,6 @@ export const themeDetailStrings = {
     `${isBuiltIn ? 'Built-in' : 'My theme'} · ${fontName} · ${keyStyleName} keys`,
   apply: 'Apply',
   applied: 'Applied',
-  appliedDetail: "You'll see it the next time your keyboard opens.",
   duplicate: 'Duplicate & edit',
   edit: 'Edit',
   share: 'Share',
@@ -29,5 +28,6 @@ export const themeDetailStrings = {
   formatDeleteTitle: (name: string): string => `Delete “${name}”?`,
   deleteMessage: "This can't be undone.",
   deleteActiveMessage: "Your keyboard will go back to Minimal. This can't be undone.",
+  deleteTheme: 'Delete theme',
   deleted: 'Theme deleted',
 };

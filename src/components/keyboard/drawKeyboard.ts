@@ -85,12 +85,14 @@ export function drawPopup(key: Key, scene: KeyboardScene): KeyDrawing {
     color: BLACK,
     opacity: sizes.popup.shadowOpacity,
   }));
+  // Drawn outside and below the fills, a border outlines the union of head and stem.
+  const outlines = appearance.borders.map(border => ({ ...border, outset: -border.outset }));
   return createKeyDrawing(
     [
       { shape: roundFrame(stem, appearance.cornerRadius), paint },
       { shape: roundFrame(head, Math.min(appearance.cornerRadius, maxCornerRadius)), paint },
     ],
     [{ label: placeLabel(label, head, appearance, geometry.labelScale * labelScale), paint }],
-    { underlays: shadows, borders: [] },
+    { underlays: [...shadows, ...outlines], borders: [] },
   );
 }
