@@ -13,11 +13,11 @@ import { CARD_GAP, PAGE_MARGIN } from '../../styles/tokens';
 import { CustomThemeButtons } from './CustomThemeButtons';
 import { TestField } from './TestField';
 import { ThemeActions } from './ThemeActions';
-import { ThemeSummary } from './ThemeSummary';
+import { ThemeCaption, ThemeSummary } from './ThemeSummary';
 
 const MAX_KEYBOARD_HEIGHT_FRACTION = 0.42;
-/** Below this screen height the summary follows the actions, so that Apply needs no scrolling. */
-const MIN_REGULAR_HEIGHT = 640;
+/** Below this screen height a caption replaces the summary card, so that the actions fit. */
+const MIN_REGULAR_HEIGHT = 660;
 
 /** Keeps returning a deleted theme, so that the screen stays drawn while it closes. */
 function useLastKnownTheme(themeId: string): Theme | undefined {
@@ -59,9 +59,8 @@ export function ThemeDetailScreen({ route }: RootScreenProps<'ThemeDetail'>): Re
             contentContainerStyle={styles.actions}
             alwaysBounceVertical={false}
           >
-            {!isShort && <ThemeSummary theme={theme} />}
+            {isShort ? <ThemeCaption theme={theme} centered /> : <ThemeSummary theme={theme} />}
             <ThemeActions theme={theme} />
-            {isShort && <ThemeSummary theme={theme} />}
           </ScrollView>
           <View style={[styles.field, isSideBySide && styles.half]}>
             <TestField text={insertions.join('')} onClear={() => setInsertions([])} />

@@ -11,6 +11,24 @@ import { SPACING } from '../../styles/tokens';
 
 const SWATCH_SIZE = 28;
 
+export function ThemeCaption({
+  theme,
+  centered,
+}: {
+  theme: Theme;
+  centered?: boolean;
+}): ReactElement {
+  return (
+    <AppText variant="caption" color="secondaryText" centered={centered}>
+      {strings.themeDetail.formatSummary(
+        theme.builtIn,
+        getFont(theme.fontFamily).displayName,
+        strings.common.keyStyles[theme.keyStyle],
+      )}
+    </AppText>
+  );
+}
+
 /** The theme's name in its own font, with its palette. */
 export function ThemeSummary({ theme }: { theme: Theme }): ReactElement {
   const colors = useColors();
@@ -26,13 +44,7 @@ export function ThemeSummary({ theme }: { theme: Theme }): ReactElement {
         >
           {theme.name}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {strings.themeDetail.formatSummary(
-            theme.builtIn,
-            getFont(theme.fontFamily).displayName,
-            strings.common.keyStyles[theme.keyStyle],
-          )}
-        </AppText>
+        <ThemeCaption theme={theme} />
       </View>
       <View style={styles.palette}>
         {palette.map((backgroundColor, index) => (
