@@ -6,6 +6,8 @@ export const sharingStrings = {
   title: 'Import a theme',
   introTitle: 'Got a theme from a friend?',
   introMessage: 'Paste their whole message. Keyhue finds the theme code inside it.',
+  shareHelpTitle: 'Want to send one of yours?',
+  shareHelpMessage: 'Open it from My themes and tap Share.',
   fieldLabel: 'Message or theme code',
   placeholder: 'Touch and hold here, then tap Paste',
   clear: 'Clear',
