@@ -92,7 +92,6 @@ const aboutStrings = {
   fontsSection: 'Fonts',
   fontsNote: 'Each is used under the SIL Open Font License.',
   dataSection: 'Icons and data',
-  licenseLabel: (name: string) => `${name} licence`,
   credits: {
     Ionicons: { title: 'Ionicons', subtitle: 'Icons' },
   },
