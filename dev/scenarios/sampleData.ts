@@ -1,5 +1,8 @@
 import { BUILT_IN_THEMES } from '../../src/data/builtInThemes';
+import { PASSAGES } from '../../src/data/passages';
 import type { Theme } from '../../src/domain/theme/theme';
+import { getFeedback } from '../../src/domain/typing-test/feedback';
+import { calculateAccuracy, calculateWpm } from '../../src/domain/typing-test/metrics';
 import type { TestResult } from '../../src/domain/typing-test/testResult';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -36,17 +39,19 @@ export function createSampleResults(resultCount: number): TestResult[] {
     const trendWpm = 53 - (11 * index) / resultCount + 1.8 * Math.cos(index * 2.3);
     const correctChars = Math.round((trendWpm * durationSec) / 12);
     const typedChars = correctChars + pickCyclically([8, 12, 3, 31, 10, 5], index);
+    const wpm = calculateWpm(correctChars, durationSec);
+    const accuracy = calculateAccuracy(correctChars, typedChars);
     return {
       id: `sample-${index}`,
       completedAt: new Date(Date.now() - (index * 19.3 + 0.5) * HOUR_MS).toISOString(),
       durationSec,
       elapsedSec: durationSec,
-      wpm: (correctChars * 12) / durationSec,
-      accuracy: Math.round((correctChars / typedChars) * 1000) / 10,
+      wpm,
+      accuracy,
       correctChars,
       typedChars,
-      passageId: 'sample',
-      feedback: 'Quick fingers',
+      passageId: pickCyclically(PASSAGES, index).id,
+      feedback: getFeedback(wpm, accuracy),
     };
   });
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -19,13 +19,20 @@ const TAB_ICONS = {
 } as const;
 
 /** Replaces the stock bar, which sets `fontWeight` on its labels and has a fixed height. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const selectedTabOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
   return (
     <View
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.divider, paddingBottom: insets.bottom },
+        selectedTabOptions?.tabBarStyle as StyleProp<ViewStyle>,
       ]}
     >
       <View role="tablist" style={styles.tabs}>

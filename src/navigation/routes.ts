@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { TestDurationSec } from '../domain/settings/settings';
 import type { ThemeStyle } from '../domain/theme/theme';
+import type { TestReport } from '../domain/typing-test/testSession';
 import type { RestoreCounts } from '../storage/backup/backupOperations';
 
 export type ThemeEditorParams =
@@ -13,7 +14,8 @@ export type ThemeEditorParams =
 
 export type TabParamList = {
   Themes: undefined;
-  SpeedTest: undefined;
+  /** With a report, the tab shows the result view in place of the start view. */
+  SpeedTest: { report?: TestReport } | undefined;
   History: undefined;
   Settings: undefined;
 };
@@ -26,7 +28,7 @@ export type RootStackParamList = {
   ThemeImport: undefined;
   TestRun: { durationSec: TestDurationSec };
   KeyboardLayout: undefined;
-  RestoreSummary: { backupCreatedAt: string; counts: RestoreCounts };
+  RestoreSummary: { backupCreatedAt: string | null; counts: RestoreCounts };
   About: undefined;
   License: { licenseId: string };
 };

@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { AXIS_INTERVAL_COUNT, createWpmAxis } from '../domain/history/chartData';
+import { useColors } from '../styles/appTheme';
+import { SPACING } from '../styles/tokens';
+import { FONT_FAMILY, MAX_COMPACT_FONT_SCALE } from '../styles/typography';
+import { AppText } from './AppText';
+
+const MAX_DOT_COUNT = 24;
+const AXIS_FONT_SIZE = 11;
+const Y_LABEL_WIDTH = 22;
+/** The padding that chart-kit puts around its plot. */
+const PLOT_INSETS = { left: 18 + Y_LABEL_WIDTH, right: 18 };
+
+interface WpmChartProps {
+  /** Describes the chart for screen readers. */
+  label: string;
+  /** At least one point, in ascending order of `x`. */
+  points: readonly { x: number; wpm: number }[];
+  /** Spread evenly from the first point to the last. */
+  xLabels: readonly string[];
+  height: number;
+  selectedIndex?: number;
+  onSelect?(index: number): void;
+}
+
+/** A line chart that reaches into the side padding of its card. */
+export function WpmChart({
+  label,
+  points,
+  xLabels,
+  height,
+  selectedIndex,
+  onSelect,
+}: WpmChartProps): ReactElement {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  // chart-kit chooses its own ticks, so values are plotted in grid steps to get one tick per step.
+  const { minWpm, stepWpm } = createWpmAxis(points.map(point => point.wpm));
+  const data = points.map(({ x, wpm }) => ({ x, steps: (wpm - minWpm) / stepWpm }));
+  return (
+    <View
+      testID="wpm-chart"
+      style={styles.chart}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={{ height }}>
+        {width > 0 && (
+          <LineChart
+            accessibilityLabel={label}
+            data={data}
+            xKey="x"
+            series={[{ yKey: 'steps', color: colors.link, strokeWidth: 2.5 }]}
+            width={width}
+            height={height}
+            theme={{
+              background: colors.card,
+              plotBackground: colors.card,
+              grid: colors.divider,
+              mutedText: colors.secondaryText,
+              typography: { fontFamily: FONT_FAMILY.regular, axisLabelSize: AXIS_FONT_SIZE },
+            }}
+            curve="monotone"
+            area
+            areaFill={{ fromOpacity: 0.22, toOpacity: 0.03 }}
+            showDots={points.length <= MAX_DOT_COUNT}
+            dots={{ radius: 3, fill: colors.card, stroke: 'series', strokeWidth: 2 }}
+            activeDot={{ visible: true, radius: 6, fill: 'series', stroke: colors.card }}
+            showHorizontalGridLines
+            yDomain={[0, AXIS_INTERVAL_COUNT]}
+            yAxisLabelWidth={Y_LABEL_WIDTH}
+            formatYLabel={steps => String(minWpm + steps * stepWpm)}
+            labelStrategy="hide"
+            legend={false}
+            crosshair={{ color: colors.link, strokeDasharray: [3, 3] }}
+            // An undefined index would make chart-kit keep a selection of its own.
+            selectedIndex={selectedIndex ?? -1}
+            interaction={
+              onSelect && {
+                mode: 'tap',
+                deselectOnOutsidePress: false,
+                onSelect: event => onSelect(event.index),
+              }
+            }
+          />
+        )}
+      </View>
+      <View aria-hidden style={[styles.xAxis, xLabels.length === 1 && styles.centered]}>
+        {xLabels.map((xLabel, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.xLabel}
+          >
+            {xLabel}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { marginLeft: -SPACING.lg, marginRight: -SPACING.md },
+  xAxis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.xs,
+    paddingLeft: PLOT_INSETS.left,
+    paddingRight: PLOT_INSETS.right,
+  },
+  centered: { justifyContent: 'center' },
+  xLabel: { fontSize: AXIS_FONT_SIZE, lineHeight: 14 },
+});

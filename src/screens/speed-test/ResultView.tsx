@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ScreenTitle } from '../../components/headers';
+import { ScreenScrollView, screenStyles } from '../../components/Screen';
+import { describeWriteFailure } from '../../components/toast';
+import { WarningBanner } from '../../components/WarningBanner';
+import type { TestReport } from '../../domain/typing-test/testSession';
+import { strings } from '../../localization/strings';
+import { CARD_GAP } from '../../styles/tokens';
+import { PaceCard } from './PaceCard';
+import { ScoreCard } from './ScoreCard';
+import { useInputGuard } from './useInputGuard';
+import { useResultSave } from './useResultSave';
+
+const text = strings.speedTest.result;
+
+interface ResultViewProps {
+  report: TestReport;
+  onTryAgain(): void;
+  onOpenHistory(): void;
+  onClose(): void;
+}
+
+export function ResultView({
+  report,
+  onTryAgain,
+  onOpenHistory,
+  onClose,
+}: ResultViewProps): ReactElement {
+  const navigation = useNavigation();
+  const { isSaved, failure, isNewBest, retry } = useResultSave(report.result);
+  const isGuarded = useInputGuard();
+
+  // A saved result closes when another tab or the run view opens. An unsaved one keeps its retry.
+  useEffect(
+    () => (isSaved ? navigation.addListener('blur', onClose) : undefined),
+    [isSaved, navigation, onClose],
+  );
+
+  return (
+    <>
+      <ScreenScrollView>
+        <ScreenTitle title={text.title}>
+          <Button
+            compact
+            variant="plain"
+            label={text.done}
+            disabled={isGuarded}
+            onPress={onClose}
+          />
+        </ScreenTitle>
+        {failure && (
+          <WarningBanner
+            title={strings.storage.saveError}
+            message={describeWriteFailure(failure.error)}
+            actionLabel={text.retrySave}
+            onAction={retry}
+          />
+        )}
+        <ScoreCard report={report} isNewBest={isNewBest} />
+        <PaceCard samples={report.paceSamples} />
+      </ScreenScrollView>
+      <View style={[screenStyles.column, styles.actions]}>
+        <Button
+          variant="secondary"
+          label={text.history}
+          disabled={isGuarded}
+          onPress={onOpenHistory}
+          style={styles.action}
+        />
+        <Button
+          label={strings.common.tryAgain}
+          disabled={isGuarded}
+          onPress={onTryAgain}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: CARD_GAP, paddingVertical: CARD_GAP },
+  action: { flex: 1 },
+});

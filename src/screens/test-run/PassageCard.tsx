@@ -1,0 +1,96 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import type { Alignment } from '../../domain/typing-test/alignment';
+import { useColors } from '../../styles/appTheme';
+import { CARD_SHADOW, RADIUS, SPACING } from '../../styles/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
+import { CharWidthProbe } from './CharWidthProbe';
+import { countVisibleLines, createPassageGrid } from './passageGrid';
+import { PassageView } from './PassageView';
+
+const PADDING = { left: 20, right: SPACING.sm, vertical: SPACING.md };
+
+export interface PassageNotice {
+  icon: IconName;
+  text: string;
+}
+
+interface PassageCardProps {
+  alignment: Alignment;
+  width: number;
+  maxHeight: number;
+  /** Covers the last line, where the keyboard cannot hide it. */
+  notice: PassageNotice | undefined;
+  onPress(): void;
+}
+
+function Notice({ icon, text }: PassageNotice): ReactElement {
+  const colors = useColors();
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: colors.primary }]}>
+      <Icon name={icon} color="onPrimary" size={16} />
+      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export function PassageCard({
+  alignment,
+  width,
+  maxHeight,
+  notice,
+  onPress,
+}: PassageCardProps): ReactElement {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const [measuredCharWidth, setMeasuredCharWidth] = useState<number>();
+  const textWidth = width - PADDING.left - PADDING.right;
+  const grid = useMemo(
+    () => createPassageGrid(textWidth, fontScale, measuredCharWidth),
+    [textWidth, fontScale, measuredCharWidth],
+  );
+  return (
+    // Screen readers reach the lines and the field directly, so the card is not a control for them.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors.card }]}
+    >
+      <CharWidthProbe fontSize={grid.fontSize} onMeasure={setMeasuredCharWidth} />
+      <PassageView
+        alignment={alignment}
+        grid={grid}
+        columnCount={Math.floor(textWidth / grid.charWidth)}
+        visibleLineCount={countVisibleLines(maxHeight - 2 * PADDING.vertical, grid)}
+      />
+      {notice && <Notice {...notice} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingLeft: PADDING.left,
+    paddingRight: PADDING.right,
+    paddingVertical: PADDING.vertical,
+    borderRadius: RADIUS.card,
+    boxShadow: CARD_SHADOW,
+  },
+  notice: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: 999,
+  },
+});

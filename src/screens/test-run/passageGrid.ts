@@ -1,0 +1,42 @@
+import { MAX_FONT_SCALE } from '../../styles/typography';
+
+const FONT_SIZE = 21;
+const WIDE_FONT_SIZE = 24;
+const WIDE_MIN_WIDTH = 520;
+/** The advance width of JetBrains Mono, as a fraction of the font size. */
+const CHAR_WIDTH_RATIO = 0.6;
+const LINE_HEIGHT_RATIO = 1.9;
+const MIN_COLUMN_COUNT = 16;
+const MIN_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 5;
+
+/** The character cells of the passage. */
+export interface PassageGrid {
+  fontSize: number;
+  charWidth: number;
+  lineHeight: number;
+}
+
+/** Follows the system font scale, as far as `width` still holds the longest word. */
+export function createPassageGrid(
+  width: number,
+  fontScale: number,
+  measuredCharWidth?: number,
+): PassageGrid {
+  const baseFontSize = width >= WIDE_MIN_WIDTH ? WIDE_FONT_SIZE : FONT_SIZE;
+  const fontSize = Math.floor(
+    Math.min(
+      baseFontSize * Math.min(fontScale, MAX_FONT_SCALE),
+      width / MIN_COLUMN_COUNT / CHAR_WIDTH_RATIO,
+    ),
+  );
+  return {
+    fontSize,
+    charWidth: measuredCharWidth ?? fontSize * CHAR_WIDTH_RATIO,
+    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+  };
+}
+
+export function countVisibleLines(height: number, { lineHeight }: PassageGrid): number {
+  return Math.min(MAX_LINE_COUNT, Math.max(MIN_LINE_COUNT, Math.floor(height / lineHeight)));
+}
