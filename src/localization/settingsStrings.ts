@@ -41,7 +41,7 @@ const backupStrings = {
 const restoreSummaryStrings = {
   restoredTitle: 'Backup restored',
   unchangedTitle: 'Nothing new to restore',
-  subtitle: (date: string) => `From ${date}. Nothing was deleted.`,
+  subtitle: (date: string | null) => `${date ? `From ${date}. ` : ''}Nothing was deleted.`,
   restoredSection: 'Restored',
   skippedSection: 'Skipped',
   done: 'Done',
@@ -142,8 +142,7 @@ export const settingsStrings = {
   },
   storagePrivacy: {
     title: 'Your data stays on this phone',
-    subtitle:
-      "Keyhue is left out of your phone's cloud backup. Use Back up to move to a new phone.",
+    subtitle: 'Cloud backup is off for Keyhue. Use Back up below to move to a new phone.',
   },
 
   dataSection: 'Your data',

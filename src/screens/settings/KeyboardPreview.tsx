@@ -22,9 +22,9 @@ export function KeyboardPreview(): ReactElement {
       accessible
       role="img"
       aria-label={strings.settings.previewLabel}
-      style={[styles.preview, { backgroundColor: colors.selected }]}
+      style={[styles.preview, { backgroundColor: colors.inset }]}
     >
-      <View style={[styles.bezel, { backgroundColor: colors.track }]}>
+      <View style={[styles.bezel, { backgroundColor: colors.secondaryText }]}>
         <View style={[styles.screen, { backgroundColor: colors.card }]}>
           <View style={styles.messages}>
             <View style={[styles.sentMessage, { backgroundColor: colors.primary }]} />

@@ -90,7 +90,7 @@ export function RestoreSummaryScreen({
               {hasChanges ? text.restoredTitle : text.unchangedTitle}
             </AppText>
             <AppText color="secondaryText" centered>
-              {text.subtitle(format(backupCreatedAt, 'd MMM yyyy'))}
+              {text.subtitle(backupCreatedAt && format(backupCreatedAt, 'd MMM yyyy'))}
             </AppText>
           </View>
         </Card>

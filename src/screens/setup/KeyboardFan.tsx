@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeThumbnail } from '../../components/keyboard/ThemeThumbnail';
 import { findBuiltInTheme, MINIMAL_THEME } from '../../data/builtInThemes';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { useColors } from '../../styles/appTheme';
 import { OVERLAY_SHADOW, RADIUS } from '../../styles/tokens';
 
 const ASPECT_RATIO = 0.38;
@@ -17,6 +18,7 @@ const CARDS = [
 
 /** A decorative illustration of three built-in themes. */
 export function KeyboardFan({ width }: { width: number }): ReactElement {
+  const colors = useColors();
   return (
     <View aria-hidden style={[styles.fan, { width, height: width * ASPECT_RATIO }]}>
       {CARDS.map(card => {
@@ -26,7 +28,10 @@ export function KeyboardFan({ width }: { width: number }): ReactElement {
           { rotate: card.rotation },
         ];
         return (
-          <View key={card.themeId} style={[styles.card, { transform }]}>
+          <View
+            key={card.themeId}
+            style={[styles.card, { transform, backgroundColor: colors.divider }]}
+          >
             <View style={styles.clip}>
               <ThemeThumbnail
                 themeStyle={findBuiltInTheme(card.themeId) ?? MINIMAL_THEME}
@@ -43,6 +48,12 @@ export function KeyboardFan({ width }: { width: number }): ReactElement {
 
 const styles = StyleSheet.create({
   fan: { alignItems: 'center', justifyContent: 'center' },
-  card: { position: 'absolute', borderRadius: RADIUS.input, boxShadow: OVERLAY_SHADOW },
+  // The padding outlines a dark keyboard on the dark page.
+  card: {
+    position: 'absolute',
+    padding: 1,
+    borderRadius: RADIUS.input + 1,
+    boxShadow: OVERLAY_SHADOW,
+  },
   clip: { borderRadius: RADIUS.input, overflow: 'hidden' },
 });

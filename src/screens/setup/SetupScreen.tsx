@@ -109,12 +109,12 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   content: {
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingTop: SPACING.md,
+    gap: SPACING.lg,
+    paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   twoColumns: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.lg },
   titles: { gap: 2 },
   cards: { gap: CARD_GAP },
   footer: {

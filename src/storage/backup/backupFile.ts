@@ -20,7 +20,7 @@ const preferencesSchema = v.omit(settingsSchema, ['setupCompleted']);
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export interface Backup {
-  createdAt: string;
+  createdAt: string | null;
   themes: readonly Theme[];
   results: readonly TestResult[];
   preferences: Partial<Preferences>;
@@ -48,7 +48,8 @@ const jsonSchema = v.pipe(v.string(), v.trim(), v.parseJson());
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME), version: v.number() });
 const contentSchema = v.object({
   version: v.literal(BACKUP_VERSION),
-  createdAt: timestampSchema,
+  // The date is only displayed, so an invalid one does not prevent a restore.
+  createdAt: v.fallback(v.nullable(timestampSchema), null),
   themes: v.array(v.unknown()),
   results: v.array(v.unknown()),
   preferences: objectSchema,
