@@ -12,6 +12,7 @@ export const sharingStrings = {
   placeholder: 'Touch and hold here, then tap Paste',
   clear: 'Clear',
   openInEditor: 'Open in editor',
+  pasteAnother: 'Paste a different one',
   nothingSaved: 'Nothing is saved until you tap Save.',
   unnamedTheme: 'Shared theme',
   formatFound: (name: string): string => `Found “${name}”`,

@@ -12,8 +12,8 @@ const MAX_SATURATION = 85;
 /** In order of preference: mid tones are the most vivid. */
 const LIGHTNESSES = [55, 50, 60, 45, 65, 40, 70, 35, 75, 30, 80, 25, 85, 20, 90, 15, 95, 10, 5];
 
-export const MIN_ACCENT_KEY_CONTRAST = 2;
-export const MIN_ACCENT_BACKGROUND_CONTRAST = 1.5;
+const MIN_ACCENT_KEY_CONTRAST = 2;
+const MIN_ACCENT_BACKGROUND_CONTRAST = 1.5;
 
 type BaseColors = Pick<
   ThemeStyle,

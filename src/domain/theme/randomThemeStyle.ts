@@ -15,7 +15,7 @@ interface Palette {
   keyStyles: readonly KeyStyle[];
 }
 
-/** Each palette uses neighbouring hues for its surfaces, and at most one contrasting hue. */
+/** Each palette is analogous: its hues lie within MAX_HUE_OFFSET of each other. */
 const PALETTES: Record<string, Palette> = {
   pastel: {
     key: [0, 100, 98],
@@ -46,7 +46,7 @@ const PALETTES: Record<string, Palette> = {
     text: [0, 70, 94],
     background: [0, 55, 16],
     backgroundEnd: [25, 60, 8],
-    accent: [160, 80, 70],
+    accent: [45, 80, 70],
     keyStyles: ['raised', 'flat'],
   },
   luminous: {
@@ -67,6 +67,9 @@ const PALETTES: Record<string, Palette> = {
   },
 };
 
+const MAX_HUE_OFFSET = 60;
+/** From green through blue and red to amber. The yellow-greens look acid when light, muddy when dark. */
+const HUE_RANGE = { min: 145, max: 405 };
 const CORNER_RADII = [4, 6, 8, 10, 12, 14, 20];
 
 /** `getRandom` returns numbers from 0 up to but excluding 1, as `Math.random` does. */
@@ -76,8 +79,9 @@ export function createRandomThemeStyle(getRandom: () => number): ThemeStyle {
   }
 
   const palette = pickItem(Object.values(PALETTES));
-  const hue = getRandom() * 360;
+  const lowestHue = HUE_RANGE.min + getRandom() * (HUE_RANGE.max - HUE_RANGE.min - MAX_HUE_OFFSET);
   const hueDirection = pickItem([-1, 1]);
+  const hue = hueDirection === 1 ? lowestHue : lowestHue + MAX_HUE_OFFSET;
   const formatTone = ([hueOffset, saturation, lightness]: Tone): string =>
     formatHsl(hue + hueDirection * hueOffset, saturation, lightness);
   // Fonts differ in apparent size, so each keeps the size that its built-in theme uses.

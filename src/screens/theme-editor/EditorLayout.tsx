@@ -11,7 +11,7 @@ import { LivePreview } from './LivePreview';
 const MIN_TWO_COLUMN_WIDTH = 560;
 const MAX_TWO_COLUMN_WIDTH = 1100;
 /** The share of the height that the preview may take when it is above the controls. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.32;
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.285;
 /** Below these heights, as with the system keyboard open, the toolbar scrolls with the controls. */
 const MIN_PINNED_TOOLBAR_HEIGHT = { oneColumn: 460, twoColumns: 220 };
 const TOOLBAR_HEIGHT = 64;
@@ -46,7 +46,7 @@ export function EditorLayout({ children }: PropsWithChildren): ReactElement {
         <LivePreview width={contentWidth} maxHeight={maxPreviewHeight} />
         {isToolbarPinned && hasTwoColumns && toolbar}
       </View>
-      <ControlsScrollView bottomPadding={isToolbarAtBottom ? SPACING.sm : bottomPadding}>
+      <ControlsScrollView bottomPadding={isToolbarAtBottom ? SPACING.xs : bottomPadding}>
         {children}
         {!isToolbarPinned && toolbar}
       </ControlsScrollView>

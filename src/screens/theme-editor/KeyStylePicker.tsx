@@ -1,8 +1,8 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeySample } from '../../components/keyboard/KeySample';
-import { KEY_STYLES, type ThemeStyle } from '../../domain/theme/theme';
+import { KEY_STYLES, type KeyStyle } from '../../domain/theme/theme';
 import { setStyleValues } from '../../domain/theme/themeDraft';
 import { strings } from '../../localization/strings';
 import { RADIUS, SPACING } from '../../styles/tokens';
@@ -12,12 +12,17 @@ import { RING_OUTSET, SelectionRing } from './SelectionRing';
 
 const SAMPLE_HEIGHT = 64;
 
-const KeyStyleOptions = memo(function KeyStyleOptionList({
-  themeStyle,
-}: {
-  themeStyle: ThemeStyle;
-}): ReactElement {
+/** Subscribes on its own, so that a slider drag redraws the sample but not its button. */
+function LiveKeySample({ keyStyle, width }: { keyStyle: KeyStyle; width: number }): ReactElement {
+  const themeStyle = useDraftValue('style');
+  return (
+    <KeySample themeStyle={{ ...themeStyle, keyStyle }} width={width} height={SAMPLE_HEIGHT} />
+  );
+}
+
+export function KeyStylePicker(): ReactElement {
   const { change } = useDraftEditor();
+  const selectedStyle = useDraftValue('style.keyStyle');
   const [rowWidth, setRowWidth] = useState(0);
   const sampleWidth = rowWidth / KEY_STYLES.length - 2 * RING_OUTSET;
   return (
@@ -31,30 +36,18 @@ const KeyStyleOptions = memo(function KeyStyleOptionList({
         <LabelledOption
           key={keyStyle}
           label={strings.common.keyStyles[keyStyle]}
-          isSelected={keyStyle === themeStyle.keyStyle}
+          isSelected={keyStyle === selectedStyle}
           onPress={() => change(draft => setStyleValues(draft, { keyStyle }))}
         >
-          <SelectionRing isSelected={keyStyle === themeStyle.keyStyle} radius={RADIUS.button}>
+          <SelectionRing isSelected={keyStyle === selectedStyle} radius={RADIUS.button}>
             <View style={styles.sample}>
-              {sampleWidth > 0 && (
-                <KeySample
-                  themeStyle={{ ...themeStyle, keyStyle }}
-                  width={sampleWidth}
-                  height={SAMPLE_HEIGHT}
-                />
-              )}
+              {sampleWidth > 0 && <LiveKeySample keyStyle={keyStyle} width={sampleWidth} />}
             </View>
           </SelectionRing>
         </LabelledOption>
       ))}
     </View>
   );
-});
-
-export function KeyStylePicker(): ReactElement {
-  // The samples also follow the sliders, but must not delay the main preview.
-  const themeStyle = useDeferredValue(useDraftValue('style'));
-  return <KeyStyleOptions themeStyle={themeStyle} />;
 }
 
 const styles = StyleSheet.create({

@@ -61,7 +61,15 @@ export function ThemeEditor({ editedTheme }: { editedTheme: Theme | undefined })
             onPress={() => navigation.goBack()}
           />
         }
-        trailing={<Button compact label={strings.editor.save} onPress={() => submitForm()} />}
+        trailing={
+          <Button
+            compact
+            label={strings.editor.save}
+            onPress={() => {
+              submitForm();
+            }}
+          />
+        }
       />
       <EditorLayout>
         <NameField focusRequest={focusRequest} />

@@ -1,20 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { ThemeThumbnail } from '../../components/keyboard/ThemeThumbnail';
+import { ThemedKeyboard } from '../../components/keyboard/ThemedKeyboard';
 import { CardSurface } from '../../components/surfaces';
 import type { SharedTheme } from '../../domain/theme/sharePayload';
 import { strings } from '../../localization/strings';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.33;
+
 export function ImportedThemeCard({ name, style }: SharedTheme): ReactElement {
   const [width, setWidth] = useState(0);
+  const maxHeight = useSafeAreaFrame().height * MAX_PREVIEW_HEIGHT_FRACTION;
   return (
     <CardSurface>
       <View style={styles.preview} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && <ThemeThumbnail themeStyle={style} width={width} />}
+        {width > 0 && <ThemedKeyboard themeStyle={style} width={width} maxHeight={maxHeight} />}
       </View>
       <View style={styles.summary}>
         <View style={styles.text}>

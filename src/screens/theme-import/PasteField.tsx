@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
@@ -11,7 +12,9 @@ import { strings } from '../../localization/strings';
 import { useColors } from '../../styles/appTheme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/tokens';
 
-const INPUT_HEIGHT = 104;
+/** The height fits a whole share message, unless that would push the error off a small screen. */
+const MAX_INPUT_HEIGHT = 168;
+const MAX_INPUT_HEIGHT_FRACTION = 0.22;
 
 interface PasteFieldProps {
   text: string;
@@ -21,6 +24,7 @@ interface PasteFieldProps {
 
 export function PasteField({ text, error, onChangeText }: PasteFieldProps): ReactElement {
   const colors = useColors();
+  const height = Math.min(MAX_INPUT_HEIGHT, useSafeAreaFrame().height * MAX_INPUT_HEIGHT_FRACTION);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -51,7 +55,11 @@ export function PasteField({ text, error, onChangeText }: PasteFieldProps): Reac
         textAlignVertical="top"
         style={[
           styles.input,
-          { backgroundColor: colors.inset, borderColor: colors[error ? 'destructive' : 'inset'] },
+          {
+            height,
+            backgroundColor: colors.inset,
+            borderColor: colors[error ? 'destructive' : 'inset'],
+          },
         ]}
       />
       {error && <FieldError message={error} style={styles.error} />}
@@ -69,7 +77,7 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   input: {
-    height: INPUT_HEIGHT,
+    fontSize: 15,
     padding: SPACING.md,
     // A multiline input on iOS has its own top padding, which `padding` does not replace.
     paddingTop: SPACING.md,

@@ -36,7 +36,7 @@ export function ThemeImportScreen({ navigation }: RootScreenProps<'ThemeImport'>
   function changeText(nextText: string): void {
     const paste = parsePaste(nextText);
     setPaste(paste);
-    if (paste.theme && !theme) {
+    if (paste.theme) {
       Keyboard.dismiss();
       AccessibilityInfo.announceForAccessibility(strings.sharing.formatFound(paste.theme.name));
     }
@@ -46,7 +46,6 @@ export function ThemeImportScreen({ navigation }: RootScreenProps<'ThemeImport'>
     <Screen>
       <NavigationHeader title={strings.sharing.title} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <PasteField text={text} error={error} onChangeText={changeText} />
         {theme ? (
           <>
             <ImportedThemeCard {...theme} />
@@ -54,21 +53,29 @@ export function ThemeImportScreen({ navigation }: RootScreenProps<'ThemeImport'>
               label={strings.sharing.openInEditor}
               onPress={() => navigation.navigate('ThemeEditor', { mode: 'import', ...theme })}
             />
+            <Button
+              variant="secondary"
+              label={strings.sharing.pasteAnother}
+              onPress={() => changeText('')}
+            />
           </>
         ) : (
-          <CardSurface style={styles.help}>
-            <Row
-              icon="chatbubble-ellipses"
-              title={strings.sharing.introTitle}
-              subtitle={strings.sharing.introMessage}
-            />
-            <Row
-              icon="share-social"
-              accent="violet"
-              title={strings.sharing.shareHelpTitle}
-              subtitle={strings.sharing.shareHelpMessage}
-            />
-          </CardSurface>
+          <>
+            <PasteField text={text} error={error} onChangeText={changeText} />
+            <CardSurface style={styles.help}>
+              <Row
+                icon="chatbubble-ellipses"
+                title={strings.sharing.introTitle}
+                subtitle={strings.sharing.introMessage}
+              />
+              <Row
+                icon="share-social"
+                accent="violet"
+                title={strings.sharing.shareHelpTitle}
+                subtitle={strings.sharing.shareHelpMessage}
+              />
+            </CardSurface>
+          </>
         )}
       </ScreenScrollView>
     </Screen>

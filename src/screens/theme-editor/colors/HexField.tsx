@@ -55,7 +55,7 @@ export function HexField({ field, focusRequest, children }: HexFieldProps): Reac
             color="secondaryText"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {strings.editor.hex}
+            {field === 'backgroundEndColor' ? strings.editor.gradientEndHex : strings.editor.hex}
           </AppText>
           <AppTextInput
             {...inputProps}
