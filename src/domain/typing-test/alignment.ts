@@ -87,7 +87,7 @@ function completeRow(band: Band, passageText: string, char: string, previous?: R
   band.forEachPath(path => {
     paths.push(path);
     band.addPath(extendPath(path, 'skippedChar', path.passageIndex + 1));
-    const spaceIndex = passageText.indexOf(' ', path.passageIndex + 1);
+    const spaceIndex = passageText.indexOf(' ', path.passageIndex);
     if (spaceIndex !== -1) {
       band.addPath(extendPath(path, 'skippedWord', spaceIndex));
       band.addPath(extendPath(path, 'skippedWord', spaceIndex + 1));

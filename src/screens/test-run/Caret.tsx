@@ -34,7 +34,10 @@ export function Caret({ position, grid }: CaretProps): ReactElement {
           },
         ]}
       />
-      <Animated.View style={[styles.caret, { backgroundColor: colors.link }, caretStyle]} />
+      <Animated.View
+        testID="typing-caret"
+        style={[styles.caret, { backgroundColor: colors.link }, caretStyle]}
+      />
     </View>
   );
 }
