@@ -48,6 +48,14 @@ export const settingsStates: ScreenState[] = [
     },
   },
   {
+    name: 'setup-above-keyboard',
+    async open(page) {
+      await openSetup(page, '', 'Three steps');
+      await page.getByRole('textbox', { name: 'Test it here' }).click();
+      await page.setViewportSize({ width: 320, height: 300 });
+    },
+  },
+  {
     name: 'setup-banner',
     async open(page) {
       await openApp(page, '');

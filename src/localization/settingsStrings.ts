@@ -13,7 +13,7 @@ const backupStrings = {
     detail: 'Check that your phone has free space, then try again.',
   },
   restore: 'Restore',
-  restoreDetail: 'Adds from a backup, deletes nothing',
+  restoreDetail: 'Adds what a backup holds',
   fileErrors: (maxSizeMb: number) => ({
     not_a_backup: {
       title: "That file isn't a Keyhue backup",
@@ -41,7 +41,7 @@ const backupStrings = {
 const restoreSummaryStrings = {
   restoredTitle: 'Backup restored',
   unchangedTitle: 'Nothing new to restore',
-  subtitle: (date: string | null) => `${date ? `From ${date}. ` : ''}Nothing was deleted.`,
+  subtitle: (date: string | null) => `${date ? `From ${date}.\n` : ''}Nothing was deleted.`,
   restoredSection: 'Restored',
   skippedSection: 'Skipped',
   done: 'Done',
@@ -90,7 +90,7 @@ const aboutStrings = {
   version: (version: string) => `Version ${version}`,
   tagline: 'A colourful keyboard that keeps your words to itself.',
   fontsSection: 'Fonts',
-  fontsNote: 'Each is used under the SIL Open Font License.',
+  fontsNote: 'All under the SIL Open Font License',
   dataSection: 'Icons and data',
   credits: {
     Ionicons: { title: 'Ionicons', subtitle: 'Icons' },
@@ -141,7 +141,7 @@ export const settingsStrings = {
     subtitle: 'Keyhue has no account, no tracking and no internet connection.',
   },
   storagePrivacy: {
-    title: 'Your data stays on this phone',
+    title: 'Your data stays with you',
     subtitle: 'Cloud backup is off for Keyhue. Use Back up below to move to a new phone.',
   },
 

@@ -12,7 +12,7 @@ export const setupStrings = {
     enableOnIos: { title: 'Turn on Keyhue', detail: 'It joins your other keyboards' },
     selectOnIos: { title: 'Hold the globe key', detail: 'Choose Keyhue from the list' },
     enableOnAndroid: { title: 'Turn on Keyhue', detail: 'Find it in the list of keyboards' },
-    selectOnAndroid: { title: 'Choose Keyhue', detail: 'Make it the keyboard you type with' },
+    selectOnAndroid: { title: 'Choose Keyhue', detail: 'Make it your main keyboard' },
   },
   stepLabel: (stepNumber: number, title: string, detail: string, isComplete: boolean) =>
     `Step ${stepNumber}${isComplete ? ', done' : ''}: ${title}. ${detail}`,

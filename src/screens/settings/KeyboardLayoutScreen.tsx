@@ -96,7 +96,7 @@ export function KeyboardLayoutScreen(): ReactElement {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   landscapeBody: { flexDirection: 'row', paddingLeft: PAGE_MARGIN },
-  portraitPreview: { alignSelf: 'center', marginVertical: SPACING.xs, marginBottom: SPACING.sm },
+  portraitPreview: { alignSelf: 'center', marginTop: SPACING.xs, marginBottom: SPACING.sm },
   landscapePreview: { alignSelf: 'flex-start', marginTop: SPACING.xs },
   previewClip: { borderRadius: RADIUS.card, overflow: 'hidden' },
   list: { paddingTop: SPACING.xs },

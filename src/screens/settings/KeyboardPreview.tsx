@@ -5,7 +5,7 @@ import { ThemeThumbnail } from '../../components/keyboard/ThemeThumbnail';
 import { useActiveTheme } from '../../hooks/useThemes';
 import { strings } from '../../localization/strings';
 import { useColors } from '../../styles/appTheme';
-import { RADIUS, SPACING } from '../../styles/tokens';
+import { SPACING } from '../../styles/tokens';
 
 const KEYBOARD_WIDTH = 216;
 /** Fits the tallest keyboard, so that no control below moves when a preference changes. */
@@ -26,12 +26,14 @@ export function KeyboardPreview(): ReactElement {
     >
       <View style={[styles.bezel, { backgroundColor: colors.secondaryText }]}>
         <View style={[styles.screen, { backgroundColor: colors.card }]}>
-          <View style={styles.messages}>
-            <View style={[styles.sentMessage, { backgroundColor: colors.primary }]} />
-            <View style={[styles.receivedMessage, { backgroundColor: colors.divider }]} />
-            <View style={[styles.sentMessage, { backgroundColor: colors.primary }]} />
+          <View style={styles.screenContent}>
+            <View style={styles.messages}>
+              <View style={[styles.sentMessage, { backgroundColor: colors.primary }]} />
+              <View style={[styles.receivedMessage, { backgroundColor: colors.divider }]} />
+              <View style={[styles.sentMessage, { backgroundColor: colors.primary }]} />
+            </View>
+            <ThemeThumbnail themeStyle={activeTheme} width={KEYBOARD_WIDTH} />
           </View>
-          <ThemeThumbnail themeStyle={activeTheme} width={KEYBOARD_WIDTH} />
         </View>
       </View>
     </View>
@@ -40,14 +42,13 @@ export function KeyboardPreview(): ReactElement {
 
 const styles = StyleSheet.create({
   preview: {
-    height: PREVIEW_HEIGHT,
-    alignItems: 'center',
-    paddingBottom: SPACING.lg,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    minHeight: PREVIEW_HEIGHT,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    paddingTop: 0,
   },
   bezel: {
-    flex: 1,
     padding: BEZEL_WIDTH,
     paddingTop: 0,
     borderBottomLeftRadius: SCREEN_RADIUS + BEZEL_WIDTH,
@@ -55,11 +56,12 @@ const styles = StyleSheet.create({
   },
   screen: {
     flex: 1,
-    justifyContent: 'flex-end',
+    width: KEYBOARD_WIDTH,
     overflow: 'hidden',
     borderBottomLeftRadius: SCREEN_RADIUS,
     borderBottomRightRadius: SCREEN_RADIUS,
   },
+  screenContent: { position: 'absolute', bottom: 0 },
   messages: { gap: 6, padding: SPACING.sm },
   sentMessage: { width: 84, height: 20, alignSelf: 'flex-end', borderRadius: 10 },
   receivedMessage: { width: 120, height: 20, borderRadius: 10 },

@@ -5,9 +5,11 @@ import { ThemeThumbnail } from '../../components/keyboard/ThemeThumbnail';
 import { findBuiltInTheme, MINIMAL_THEME } from '../../data/builtInThemes';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { useColors } from '../../styles/appTheme';
-import { OVERLAY_SHADOW, RADIUS } from '../../styles/tokens';
+import { OVERLAY_SHADOW } from '../../styles/tokens';
 
-const ASPECT_RATIO = 0.38;
+/** Height divided by width. */
+export const FAN_ASPECT_RATIO = 0.38;
+const CORNER_RADIUS_FRACTION = 0.028;
 
 /** In drawing order. Widths and offsets are fractions of the illustration's width. */
 const CARDS = [
@@ -19,8 +21,9 @@ const CARDS = [
 /** A decorative illustration of three built-in themes. */
 export function KeyboardFan({ width }: { width: number }): ReactElement {
   const colors = useColors();
+  const borderRadius = width * CORNER_RADIUS_FRACTION;
   return (
-    <View aria-hidden style={[styles.fan, { width, height: width * ASPECT_RATIO }]}>
+    <View aria-hidden style={[styles.fan, { width, height: width * FAN_ASPECT_RATIO }]}>
       {CARDS.map(card => {
         const transform = [
           { translateX: card.offsetX * width },
@@ -30,9 +33,9 @@ export function KeyboardFan({ width }: { width: number }): ReactElement {
         return (
           <View
             key={card.themeId}
-            style={[styles.card, { transform, backgroundColor: colors.divider }]}
+            style={[styles.card, { transform, borderRadius, backgroundColor: colors.divider }]}
           >
-            <View style={styles.clip}>
+            <View style={[styles.clip, { borderRadius }]}>
               <ThemeThumbnail
                 themeStyle={findBuiltInTheme(card.themeId) ?? MINIMAL_THEME}
                 width={Math.round(card.width * width)}
@@ -47,13 +50,13 @@ export function KeyboardFan({ width }: { width: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fan: { alignItems: 'center', justifyContent: 'center' },
+  fan: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   // The padding outlines a dark keyboard on the dark page.
   card: {
     position: 'absolute',
     padding: 1,
-    borderRadius: RADIUS.input + 1,
+
     boxShadow: OVERLAY_SHADOW,
   },
-  clip: { borderRadius: RADIUS.input, overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
 });

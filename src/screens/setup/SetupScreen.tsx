@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -15,43 +14,24 @@ import { KeyboardFan } from './KeyboardFan';
 import { SetupSteps } from './SetupSteps';
 import { TestField } from './TestField';
 import { useFinishSetup, useSetupProgress } from './useSetup';
+import { useSetupLayout } from './useSetupLayout';
 
-const MAX_COLUMN_WIDTH = 520;
-/** Below this safe height, the footer is one row. */
-const MIN_STACKED_FOOTER_HEIGHT = 740;
-/** Below this safe height, a single column has no room for the illustration. */
-const MIN_ILLUSTRATED_HEIGHT = 620;
-const MIN_TWO_COLUMN_WIDTH = 620;
-
-interface SetupLayout {
-  hasTwoColumns: boolean;
-  hasIllustration: boolean;
-  isFooterStacked: boolean;
-  columnWidth: number;
-}
-
-function useSetupLayout(): SetupLayout {
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const width = frame.width - insets.left - insets.right - 2 * PAGE_MARGIN;
-  const height = frame.height - insets.top - insets.bottom;
-  const isShort = height < MIN_ILLUSTRATED_HEIGHT;
-  const hasTwoColumns = isShort && width >= MIN_TWO_COLUMN_WIDTH;
-  return {
-    hasTwoColumns,
-    hasIllustration: hasTwoColumns || !isShort,
-    isFooterStacked: height >= MIN_STACKED_FOOTER_HEIGHT,
-    columnWidth: hasTwoColumns ? (width - SPACING.xl) / 2 : Math.min(width, MAX_COLUMN_WIDTH),
-  };
+function PrivacyNote(): ReactElement {
+  const { platform } = useServices();
+  return (
+    <CardSurface>
+      <Row icon="lock-closed" accent="green" {...strings.setup.notes[platform]} />
+    </CardSurface>
+  );
 }
 
 export function SetupScreen(): ReactElement {
-  const { platform } = useServices();
   const progress = useSetupProgress();
   const finishSetup = useFinishSetup();
-  const { hasTwoColumns, hasIllustration, isFooterStacked, columnWidth } = useSetupLayout();
+  const { isCompact, hasTwoColumns, columnWidth, fanWidth } = useSetupLayout();
   const paddingBottom = useBottomPadding();
-  const maxWidth = hasTwoColumns ? undefined : columnWidth + 2 * PAGE_MARGIN;
+  const gap = isCompact ? SPACING.sm : SPACING.lg;
+  const footerWidth = hasTwoColumns ? '100%' : columnWidth + 2 * PAGE_MARGIN;
 
   return (
     <Screen>
@@ -60,14 +40,18 @@ export function SetupScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scrollView}
-          contentContainerStyle={[styles.content, hasTwoColumns && styles.twoColumns]}
+          contentContainerStyle={[
+            styles.content,
+            { gap, paddingTop: gap },
+            hasTwoColumns && styles.twoColumns,
+          ]}
         >
-          <View style={[styles.header, { width: columnWidth }]}>
-            {hasIllustration && <KeyboardFan width={columnWidth} />}
-            <View style={styles.titles}>
+          <View style={{ width: columnWidth, gap }}>
+            {fanWidth !== null && <KeyboardFan width={fanWidth} />}
+            <View>
               <AppText
                 role="heading"
-                variant={hasIllustration ? 'title' : 'heading'}
+                variant={isCompact ? 'heading' : 'title'}
                 centered
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
@@ -77,19 +61,22 @@ export function SetupScreen(): ReactElement {
                 {progress.subtitle}
               </AppText>
             </View>
+            {hasTwoColumns && <PrivacyNote />}
           </View>
           <View style={[styles.cards, { width: columnWidth }]}>
             <SetupSteps progress={progress} />
-            <CardSurface>
-              <Row icon="lock-closed" accent="green" {...strings.setup.notes[platform]} />
-            </CardSurface>
+            {!hasTwoColumns && <PrivacyNote />}
           </View>
         </ScrollView>
         {/* Outside the scroll view, so that the field stays above the system keyboard. */}
         <View
-          style={[styles.footer, !isFooterStacked && styles.footerRow, { maxWidth, paddingBottom }]}
+          style={[
+            styles.footer,
+            isCompact && styles.footerRow,
+            { width: footerWidth, paddingBottom },
+          ]}
         >
-          <View style={!isFooterStacked && styles.fill}>
+          <View style={isCompact && styles.fill}>
             <TestField />
           </View>
           <Button
@@ -107,22 +94,19 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flex: 1, justifyContent: 'center' },
   scrollView: { flexGrow: 0 },
-  content: {
-    alignItems: 'center',
+  content: { alignItems: 'center', paddingBottom: CARD_GAP / 2 },
+  twoColumns: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
     gap: SPACING.lg,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.sm,
   },
-  twoColumns: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
-  header: { gap: SPACING.lg },
-  titles: { gap: 2 },
   cards: { gap: CARD_GAP },
   footer: {
-    width: '100%',
     alignSelf: 'center',
     gap: CARD_GAP,
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: SPACING.xs,
+    paddingTop: CARD_GAP / 2,
   },
   footerRow: { flexDirection: 'row', gap: SPACING.sm },
 });
