@@ -18,7 +18,7 @@ const COUNT_EXPONENT = 0.75;
 /** Weight of the next shorter context in a context's distribution, in flattened counts. */
 const BACKOFF_WEIGHT = 60;
 /** Share of a uniform distribution, which bounds the harm to names and other languages. */
-const UNIFORM_SHARE = 0.05;
+const UNIFORM_SHARE = 0.16;
 
 /** Letter counts by context key. A key packs its symbols, with the latest in the lowest bits. */
 type ContextCounts = Map<number, number[]>;

@@ -2,7 +2,7 @@ import alternateSources from '../../keyboards/alternates.json';
 import sizes from '../../keyboards/sizes.json';
 import timing from '../../keyboards/timing.json';
 import touch from '../../keyboards/touch.json';
-import { BUILT_IN_THEMES, MINIMAL_THEME } from '../../src/data/builtInThemes';
+import { BUILT_IN_THEMES } from '../../src/data/builtInThemes';
 import { FONT_IDS } from '../../src/data/fonts';
 import { EMOJI_CATEGORY_IDS } from '../../src/domain/keyboard/key';
 import type { LabelCatalog } from '../../src/domain/keyboard/keyLabel';
@@ -73,7 +73,6 @@ export function generateFiles(): Map<string, Buffer> {
     sizes,
     labels,
     alternates,
-    defaultThemeId: MINIMAL_THEME.id,
     themeIds: BUILT_IN_THEMES.map(theme => theme.id),
     fontFamilies: FONT_IDS,
   });

@@ -49,6 +49,12 @@ describe('resolveAppearance', () => {
     });
   });
 
+  it('keeps the text colour on the pressed keys of a mid-tone theme', () => {
+    const ocean = BUILT_IN_THEMES.find(theme => theme.id === 'ocean');
+
+    expect(resolveAppearance(ocean).keyPaints.character.pressed.labelColor).toBe('#F0FBFF');
+  });
+
   it('ends a solid background in its start colour', () => {
     expect(resolveAppearance(MINIMAL_THEME).backgroundEndColor).toBe('#CFD4DD');
   });

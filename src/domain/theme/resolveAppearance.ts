@@ -51,7 +51,7 @@ export interface Appearance {
 const MIN_LABEL_CONTRAST = 4.5;
 const MIN_PRESSED_CONTRAST = 1.3;
 const FUNCTION_KEY_ACCENT_AMOUNT = 0.18;
-const PRESSED_KEY_MIX_AMOUNTS = [0.3, 0.45, 0.6];
+const PRESSED_KEY_MIX_AMOUNTS = [0.3, 0.2, 0.45, 0.6];
 const RAISED_EDGE_BLACK_AMOUNT = 0.32;
 const LABEL_GLOW_RADIUS = 5;
 const GLOW_STROKES = [
@@ -60,17 +60,23 @@ const GLOW_STROKES = [
   { strokeWidth: 2.5, opacity: 0.24 },
 ];
 
-/** Mixes `fillColor` towards the first of `targetColors` that changes it visibly. */
-function derivePressedFill(fillColor: string, targetColors: string[]): string {
-  for (const targetColor of targetColors) {
-    for (const amount of PRESSED_KEY_MIX_AMOUNTS) {
-      const candidate = mixColors(fillColor, targetColor, amount);
-      if (getContrastRatio(candidate, fillColor) >= MIN_PRESSED_CONTRAST) {
-        return candidate;
-      }
-    }
-  }
-  return findNearestShade(fillColor, fillColor, MIN_PRESSED_CONTRAST);
+/**
+ * Returns the first mix of `fillColor` towards one of `targetColors` that is visibly different,
+ * and prefers one that `isReadable` accepts.
+ */
+function derivePressedFill(
+  fillColor: string,
+  targetColors: string[],
+  isReadable: (color: string) => boolean,
+): string {
+  const visibleMixes = targetColors
+    .flatMap(target => PRESSED_KEY_MIX_AMOUNTS.map(amount => mixColors(fillColor, target, amount)))
+    .filter(color => getContrastRatio(color, fillColor) >= MIN_PRESSED_CONTRAST);
+  return (
+    visibleMixes.find(isReadable) ??
+    visibleMixes[0] ??
+    findNearestShade(fillColor, fillColor, MIN_PRESSED_CONTRAST)
+  );
 }
 
 function derivePaints(
@@ -84,10 +90,12 @@ function derivePaints(
     const hasGlow = style.keyStyle === 'glow' && getLuminance(labelColor) > getLuminance(fillColor);
     return { fillColor, labelColor, labelGlowRadius: hasGlow ? LABEL_GLOW_RADIUS : 0 };
   };
-  return {
-    idle: createPaint(idleFillColor),
-    pressed: createPaint(derivePressedFill(idleFillColor, [style.accentColor, textColor])),
-  };
+  const pressedFillColor = derivePressedFill(
+    idleFillColor,
+    [style.accentColor, textColor, pickBlackOrWhite(textColor)],
+    color => getContrastRatio(textColor, color) >= minLabelContrast,
+  );
+  return { idle: createPaint(idleFillColor), pressed: createPaint(pressedFillColor) };
 }
 
 function createBorder(color: string, strokeWidth: number): KeyDecoration {
