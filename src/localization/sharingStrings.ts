@@ -3,7 +3,7 @@ import type { ImportFailure } from '../domain/theme/shareCode';
 export const sharingStrings = {
   formatMessage: (name: string, code: string): string =>
     `Try my keyboard theme “${name}”. Copy this message, open Keyhue, and tap Import on Themes.\n\n${code}`,
-  title: 'Import a theme',
+  title: 'Import',
   introTitle: 'Got a theme from a friend?',
   introMessage: 'Paste their whole message. Keyhue finds the theme code inside it.',
   shareHelpTitle: 'Want to send one of yours?',

@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { strings } from '../../localization/strings';
@@ -19,6 +20,7 @@ export function DiscardDialog({ getSaveStatus }: { getSaveStatus(): SaveStatus }
           event.preventDefault();
         } else if (getSaveStatus() === 'unsaved' && hasChanges()) {
           event.preventDefault();
+          Keyboard.dismiss();
           setPendingAction(event.data.action);
         }
       }),

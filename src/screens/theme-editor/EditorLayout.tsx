@@ -15,6 +15,8 @@ const MAX_PREVIEW_HEIGHT_FRACTION = 0.285;
 /** Below these heights, as with the system keyboard open, the toolbar scrolls with the controls. */
 const MIN_PINNED_TOOLBAR_HEIGHT = { oneColumn: 460, twoColumns: 220 };
 const TOOLBAR_HEIGHT = 64;
+/** Estimates the first layout, so that the preview does not resize as the screen opens. */
+const HEADER_HEIGHT = 52;
 
 /** Pins the preview and the toolbar around the scrolling `children`. */
 export function EditorLayout({ children }: PropsWithChildren): ReactElement {
@@ -22,7 +24,7 @@ export function EditorLayout({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [measuredHeight, setMeasuredHeight] = useState<number>();
 
-  const height = measuredHeight ?? frame.height;
+  const height = measuredHeight ?? frame.height - insets.top - HEADER_HEIGHT;
   const safeWidth = frame.width - insets.left - insets.right;
   const hasTwoColumns = frame.width > frame.height && frame.width >= MIN_TWO_COLUMN_WIDTH;
   const width = Math.min(safeWidth, hasTwoColumns ? MAX_TWO_COLUMN_WIDTH : MAX_CONTENT_WIDTH);

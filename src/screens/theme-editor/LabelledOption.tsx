@@ -35,6 +35,7 @@ export function LabelledOption({
         variant="caption"
         color={isSelected ? 'link' : 'secondaryText'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[styles.label, isSelected && styles.selectedLabel]}
       >
@@ -47,6 +48,6 @@ export function LabelledOption({
 const styles = StyleSheet.create({
   option: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   // A long label may use the space that its neighbours' short labels leave.
-  label: { width: '160%', maxWidth: '160%', pointerEvents: 'none' },
+  label: { width: '120%', maxWidth: '120%', pointerEvents: 'none' },
   selectedLabel: { fontFamily: FONT_FAMILY.semiBold },
 });

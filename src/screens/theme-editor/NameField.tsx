@@ -13,8 +13,7 @@ import { useColors } from '../../styles/appTheme';
 import { SPACING } from '../../styles/tokens';
 import { FONT_FAMILY, MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { useDraftEditor, useDraftValue } from './DraftProvider';
-import type { FocusRequest } from './ThemeEditor';
-import { useTextField } from './useTextField';
+import { useTextField, type FocusRequest } from './useTextField';
 
 export function NameField({ focusRequest }: { focusRequest?: FocusRequest }): ReactElement {
   const colors = useColors();
@@ -36,7 +35,7 @@ export function NameField({ focusRequest }: { focusRequest?: FocusRequest }): Re
             aria-label={strings.editor.name}
             value={name}
             onChangeText={text => change(draft => ({ ...draft, name: text }), 'name')}
-            selectTextOnFocus
+            selectTextOnFocus={nameError === undefined}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { NavigationHeader } from '../../components/headers';
@@ -18,22 +19,36 @@ import { FontSection } from './FontSection';
 import { KeysSection } from './KeysSection';
 import { NameField } from './NameField';
 import { useSaveTheme } from './useSaveTheme';
+import type { FocusRequest } from './useTextField';
 
 const SECTIONS = ['colors', 'keys', 'font'] as const;
-const SEGMENTS = SECTIONS.map(value => ({ value, label: strings.editor.sections[value] }));
+type Section = (typeof SECTIONS)[number];
 
-/** A request to focus an invalid field. Each blocked Save creates a new object. */
-export interface FocusRequest {
-  field: 'name' | ColorField;
-}
+/** A screen of at least this width and height shows every section at once. */
+const MIN_TABLET_SIZE = 700;
+const SEGMENTS = SECTIONS.map(value => ({ value, label: strings.editor.sections[value] }));
 
 export function ThemeEditor({ editedTheme }: { editedTheme: Theme | undefined }): ReactElement {
   const navigation = useNavigation();
   const { form } = useDraftEditor();
   const { saveDraft, getStatus } = useSaveTheme(editedTheme);
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('colors');
+  const [section, setSection] = useState<Section>('colors');
   const [colorField, setColorField] = useState<ColorField>('keyColor');
   const [focusRequest, setFocusRequest] = useState<FocusRequest>();
+  const frame = useSafeAreaFrame();
+  const isTablet = Math.min(frame.width, frame.height) >= MIN_TABLET_SIZE;
+  const visibleSections: readonly Section[] = isTablet ? SECTIONS : [section];
+
+  function selectSection(nextSection: Section): void {
+    Keyboard.dismiss();
+    setFocusRequest(undefined);
+    setSection(nextSection);
+  }
+
+  function selectColorField(nextField: ColorField): void {
+    setFocusRequest(undefined);
+    setColorField(nextField);
+  }
 
   function revealInvalidField(errors: FieldErrors<ThemeDraft>): void {
     const invalidColorField = COLOR_FIELDS.find(field => errors.invalidHexTexts?.[field]);
@@ -73,29 +88,24 @@ export function ThemeEditor({ editedTheme }: { editedTheme: Theme | undefined })
       />
       <EditorLayout>
         <NameField focusRequest={focusRequest} />
-        <SegmentedControl
-          surface="card"
-          label={strings.editor.sectionsLabel}
-          segments={SEGMENTS}
-          value={section}
-          onChange={nextSection => {
-            Keyboard.dismiss();
-            setFocusRequest(undefined);
-            setSection(nextSection);
-          }}
-        />
-        {section === 'colors' && (
+        {!isTablet && (
+          <SegmentedControl
+            surface="card"
+            label={strings.editor.sectionsLabel}
+            segments={SEGMENTS}
+            value={section}
+            onChange={selectSection}
+          />
+        )}
+        {visibleSections.includes('colors') && (
           <ColorsSection
             field={colorField}
             focusRequest={focusRequest}
-            onSelectField={nextField => {
-              setFocusRequest(undefined);
-              setColorField(nextField);
-            }}
+            onSelectField={selectColorField}
           />
         )}
-        {section === 'keys' && <KeysSection />}
-        {section === 'font' && <FontSection />}
+        {visibleSections.includes('keys') && <KeysSection />}
+        {visibleSections.includes('font') && <FontSection />}
       </EditorLayout>
       <DiscardDialog getSaveStatus={getStatus} />
     </Screen>

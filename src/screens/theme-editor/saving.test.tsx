@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createTheme, createThemes } from '../../../test/factories';
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -210,4 +211,15 @@ describe('Cancel', () => {
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
+});
+
+it('asks before Android back discards changes', async () => {
+  const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await openNewTheme();
+  await chooseOption('Peach');
+  const [, handleBackPress] = listenerSpy.mock.calls.at(-1);
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

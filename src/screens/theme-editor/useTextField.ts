@@ -1,9 +1,14 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInputInstance, ViewInstance } from 'react-native';
 
+import type { ColorField } from '../../domain/theme/themeDraft';
 import { useScrollControl } from './ControlsScrollView';
 import { useDraftEditor } from './DraftProvider';
-import type { FocusRequest } from './ThemeEditor';
+
+/** A request to focus an invalid field. Each blocked Save creates a new object. */
+export interface FocusRequest {
+  field: 'name' | ColorField;
+}
 
 interface TextField {
   /** For the view that contains the input and its error. It stays visible while focused. */

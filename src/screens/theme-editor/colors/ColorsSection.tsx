@@ -5,7 +5,7 @@ import { Card } from '../../../components/surfaces';
 import type { ColorField } from '../../../domain/theme/themeDraft';
 import { strings } from '../../../localization/strings';
 import { SPACING } from '../../../styles/tokens';
-import type { FocusRequest } from '../ThemeEditor';
+import type { FocusRequest } from '../useTextField';
 import { ColorOption } from './ColorOption';
 import { AutomaticAccentRow, GradientRow } from './switchRows';
 import { ColorWheel } from './ColorWheel';
@@ -68,5 +68,5 @@ export function ColorsSection({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  options: { flexDirection: 'row', marginBottom: SPACING.xs },
+  options: { flexDirection: 'row', marginHorizontal: -SPACING.md, marginBottom: SPACING.xs },
 });

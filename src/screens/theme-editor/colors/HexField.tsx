@@ -11,8 +11,7 @@ import { useColors } from '../../../styles/appTheme';
 import { RADIUS, SPACING } from '../../../styles/tokens';
 import { FONT_FAMILY, MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { useDraftEditor, useDraftValue } from '../DraftProvider';
-import type { FocusRequest } from '../ThemeEditor';
-import { useTextField } from '../useTextField';
+import { useTextField, type FocusRequest } from '../useTextField';
 import { useFieldColor } from './useFieldColor';
 
 interface HexFieldProps extends PropsWithChildren {

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import WheelColorPicker from 'react-native-wheel-color-picker';
 
+import { SPACING } from '../../../styles/tokens';
 import { useScrollControl } from '../ControlsScrollView';
 
 /** The library's minimum size. */
@@ -81,5 +82,11 @@ export function HueSaturationWheel({
 }
 
 const styles = StyleSheet.create({
-  wheel: { width: WHEEL_SIZE, height: WHEEL_SIZE, alignSelf: 'center' },
+  // The library pads the wheel by half a thumb, which would double the gaps around it.
+  wheel: {
+    marginVertical: -SPACING.md,
+    width: WHEEL_SIZE,
+    height: WHEEL_SIZE,
+    alignSelf: 'center',
+  },
 });

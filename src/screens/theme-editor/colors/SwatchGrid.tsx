@@ -1,5 +1,5 @@
 import Ionicons from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
@@ -14,21 +14,31 @@ import { useFieldColor } from './useFieldColor';
 
 const SWATCH_SIZE = 38;
 const CELL_PADDING = (MIN_TARGET_SIZE - SWATCH_SIZE) / 2;
+const ROW_PADDING = SPACING.lg - CELL_PADDING;
+
+/** Returns the gap at which the card's edge crops a swatch in half, to show that the rows scroll. */
+function calculateCellGap(viewportWidth: number): number {
+  const wholeCellsWidth = viewportWidth - ROW_PADDING - MIN_TARGET_SIZE / 2;
+  const wholeCellCount = Math.floor(wholeCellsWidth / MIN_TARGET_SIZE);
+  return wholeCellCount > 0 ? wholeCellsWidth / wholeCellCount - MIN_TARGET_SIZE : 0;
+}
 
 export function SwatchGrid({ field }: { field: ColorField }): ReactElement {
   const { change } = useDraftEditor();
   const selectedColor = useFieldColor(field);
+  const [gap, setGap] = useState(0);
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={event => setGap(calculateCellGap(event.nativeEvent.layout.width))}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       <View role="radiogroup" aria-label={strings.editor.showSwatches} style={styles.grid}>
         {SWATCH_ROWS.map((swatches, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
+          <View key={rowIndex} style={[styles.row, { gap }]}>
             {Object.entries(swatches).map(([swatchId, color]) => (
               <Touchable
                 key={swatchId}
@@ -58,10 +68,9 @@ export function SwatchGrid({ field }: { field: ColorField }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The rows scroll to the card's edges, where a cropped swatch shows that there are more.
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg - CELL_PADDING },
+  content: { flexGrow: 1, paddingHorizontal: ROW_PADDING },
   grid: { flexGrow: 1 },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
   cell: { padding: CELL_PADDING },
 });
