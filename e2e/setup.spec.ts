@@ -63,3 +63,12 @@ test('the test field and Done stay visible in the space above a system keyboard'
   await expect(testField).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
 });
+
+test('the globe key step stays visible in the space above a system keyboard', async ({ page }) => {
+  await openApp(page, '');
+  await page.getByRole('textbox', { name: 'Test it here' }).click();
+
+  await page.setViewportSize({ width: 320, height: 300 });
+
+  await expect(page.getByText('Choose Keyhue from the list')).toBeInViewport({ ratio: 1 });
+});

@@ -13,7 +13,7 @@ const backupStrings = {
     detail: 'Check that your phone has free space, then try again.',
   },
   restore: 'Restore',
-  restoreDetail: 'Adds what a backup holds',
+  restoreDetail: 'From a backup file',
   fileErrors: (maxSizeMb: number) => ({
     not_a_backup: {
       title: "That file isn't a Keyhue backup",
@@ -104,8 +104,8 @@ export const settingsStrings = {
   sounds: 'Key sounds',
   haptics: 'Haptics',
   needsFullAccess: 'Needs full access',
-  soundsDetail: 'A soft click on each key',
-  hapticsDetail: 'A light tap on each key',
+  soundsDetail: 'A click on each key',
+  hapticsDetail: 'A tap you can feel',
   fullAccess: 'Full access',
   fullAccessDetected: 'Detected',
   fullAccessNotDetected: 'Not detected',

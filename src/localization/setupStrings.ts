@@ -43,7 +43,7 @@ export const setupStrings = {
   unsavedDetail: 'This guide may show again next time.',
   banner: {
     title: 'Keyhue is off',
-    message: 'Turn it on to use your theme.',
+    message: 'Turn it on to type with it.',
     actionLabel: 'Set up',
   },
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -13,6 +13,7 @@ import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { KeyboardFan } from './KeyboardFan';
 import { SetupSteps } from './SetupSteps';
 import { TestField } from './TestField';
+import { useScrollToSteps } from './useScrollToSteps';
 import { useFinishSetup, useSetupProgress } from './useSetup';
 import { useSetupLayout } from './useSetupLayout';
 
@@ -29,6 +30,8 @@ export function SetupScreen(): ReactElement {
   const progress = useSetupProgress();
   const finishSetup = useFinishSetup();
   const { isCompact, hasTwoColumns, columnWidth, fanWidth } = useSetupLayout();
+  const [isTyping, setIsTyping] = useState(false);
+  const { scrollViewRef, onViewportLayout, onStepsLayout } = useScrollToSteps(isTyping);
   const paddingBottom = useBottomPadding();
   const gap = isCompact ? SPACING.sm : SPACING.lg;
   const footerWidth = hasTwoColumns ? '100%' : columnWidth + 2 * PAGE_MARGIN;
@@ -37,6 +40,8 @@ export function SetupScreen(): ReactElement {
     <Screen>
       <View style={styles.page}>
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={onViewportLayout}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scrollView}
@@ -63,7 +68,7 @@ export function SetupScreen(): ReactElement {
             </View>
             {hasTwoColumns && <PrivacyNote />}
           </View>
-          <View style={[styles.cards, { width: columnWidth }]}>
+          <View onLayout={onStepsLayout} style={[styles.cards, { width: columnWidth }]}>
             <SetupSteps progress={progress} />
             {!hasTwoColumns && <PrivacyNote />}
           </View>
@@ -77,7 +82,7 @@ export function SetupScreen(): ReactElement {
           ]}
         >
           <View style={isCompact && styles.fill}>
-            <TestField />
+            <TestField isFocused={isTyping} onFocusChange={setIsTyping} />
           </View>
           <Button
             label={strings.setup.done}
@@ -97,7 +102,7 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingBottom: CARD_GAP / 2 },
   twoColumns: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'stretch',
     justifyContent: 'center',
     gap: SPACING.lg,
   },

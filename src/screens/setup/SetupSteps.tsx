@@ -66,7 +66,7 @@ export function SetupSteps({ progress }: { progress: SetupProgress }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   steps: { gap: SPACING.lg, paddingBottom: 2 },
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   badge: {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type TextInputInstance } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput';
@@ -9,11 +9,15 @@ import { BUTTON_HEIGHT, CARD_SHADOW, RADIUS, SPACING } from '../../styles/tokens
 
 const BORDER_WIDTH = 2;
 
-/** Raises the system keyboard. The input is uncontrolled, so its text never reaches the app. */
-export function TestField(): ReactElement {
+interface TestFieldProps {
+  isFocused: boolean;
+  onFocusChange(isFocused: boolean): void;
+}
+
+/** Raises the system keyboard. The input is uncontrolled, so no app code reads its text. */
+export function TestField({ isFocused, onFocusChange }: TestFieldProps): ReactElement {
   const colors = useColors();
   const inputRef = useRef<TextInputInstance>(null);
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <Pressable
       accessible={false}
@@ -32,8 +36,8 @@ export function TestField(): ReactElement {
         placeholder={strings.setup.testField}
         autoComplete="off"
         returnKeyType="done"
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
     </Pressable>

@@ -6,10 +6,10 @@ import { FAN_ASPECT_RATIO } from './KeyboardFan';
 const MAX_COLUMN_WIDTH = 520;
 const MIN_TWO_COLUMN_WIDTH = 600;
 const MIN_SPACIOUS_HEIGHT = 740;
-const MIN_FAN_WIDTH = 130;
+const MIN_FAN_WIDTH = 120;
 
 /** The height of everything but the illustration, in the compact layout. */
-const RESERVED_HEIGHT = { oneColumn: 492, twoColumns: 260 };
+const RESERVED_HEIGHT = { oneColumn: 500, twoColumns: 260 };
 
 interface SetupLayout {
   /** Smaller gaps and title, and a footer of one row. */
