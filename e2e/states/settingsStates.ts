@@ -22,7 +22,7 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
   });
 }
 
-async function openLicenseList(page: Page): Promise<void> {
+async function openAbout(page: Page): Promise<void> {
   await openSettings(page);
   await getButton(page, 'About Keyhue').click();
   await page.getByText(/^Version/).waitFor();
@@ -142,18 +142,26 @@ export const settingsStates: ScreenState[] = [
       await page.getByText("That file isn't a Keyhue backup").waitFor();
     },
   },
-  { name: 'about', open: openLicenseList },
+  { name: 'about', open: openAbout },
   {
     name: 'about-fonts',
     async open(page) {
-      await openLicenseList(page);
+      await openAbout(page);
       await scrollToHeading(page, 'Fonts');
+    },
+  },
+  {
+    name: 'about-data-license',
+    async open(page) {
+      await openAbout(page);
+      await getButton(page, /^Unicode and Emojibase/).click();
+      await page.getByRole('heading', { name: 'Unicode and Emojibase' }).waitFor();
     },
   },
   {
     name: 'about-license',
     async open(page) {
-      await openLicenseList(page);
+      await openAbout(page);
       await getButton(page, 'Comfortaa').click();
       await page.getByText('PREAMBLE').waitFor();
     },

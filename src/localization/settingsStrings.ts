@@ -93,6 +93,8 @@ const aboutStrings = {
   fontsNote: 'All under the SIL Open Font License',
   dataSection: 'Icons and data',
   credits: {
+    Emoji: { title: 'Unicode and Emojibase', subtitle: 'Emoji and their names' },
+    WordFrequencies: { title: 'SUBTLEX-US', subtitle: 'Word counts for smart key targets' },
     Ionicons: { title: 'Ionicons', subtitle: 'Icons' },
   },
 };
