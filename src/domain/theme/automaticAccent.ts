@@ -33,8 +33,11 @@ export function deriveAccent(colors: BaseColors): string {
     [keyTextColor, backgroundColor, bottomColor, keyColor].find(
       color => getChroma(color) >= MIN_CHROMA,
     ) ?? MINIMAL_THEME.accentColor;
+  if (isDistinct(sourceColor)) {
+    return sourceColor;
+  }
   const { h, s } = colord(sourceColor).toHsl();
   const saturation = Math.min(Math.max(s, MIN_SATURATION), MAX_SATURATION);
   const shades = LIGHTNESSES.map(lightness => formatHsl(h, saturation, lightness));
-  return [sourceColor, ...shades].find(isDistinct) ?? keyTextColor;
+  return shades.find(isDistinct) ?? keyTextColor;
 }

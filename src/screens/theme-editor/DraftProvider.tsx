@@ -17,6 +17,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import { MINIMAL_THEME } from '../../data/builtInThemes';
+import type { ThemeStyle } from '../../domain/theme/theme';
 import {
   areDraftsEqual,
   findInvalidColorField,
@@ -37,6 +39,7 @@ interface DraftEditor {
 
 const DraftEditorContext = createContext<DraftEditor | null>(null);
 const CanUndoContext = createContext(false);
+const CommittedStyleContext = createContext<ThemeStyle>(MINIMAL_THEME);
 
 function validateDraft(
   draft: ThemeDraft,
@@ -69,43 +72,49 @@ export function DraftProvider({
   const previousDrafts = useRef<ThemeDraft[]>([]);
   const openStepId = useRef<string>(undefined);
   const [canUndo, setCanUndo] = useState(false);
+  const [committedStyle, setCommittedStyle] = useState(initialDraft.style);
 
-  const editor = useMemo<DraftEditor>(
-    () => ({
-      form,
-      usedNameKeys,
-      change(createNextDraft, stepId) {
-        const draft = form.getValues();
-        const nextDraft = createNextDraft(draft);
-        if (areDraftsEqual(draft, nextDraft)) {
-          return;
-        }
-        if (stepId === undefined || stepId !== openStepId.current) {
-          previousDrafts.current.push(draft);
-          setCanUndo(true);
-        }
-        openStepId.current = stepId;
-        form.setValues(nextDraft);
-      },
-      endStep() {
-        openStepId.current = undefined;
-      },
-      undo() {
-        const previousDraft = previousDrafts.current.pop();
-        if (previousDraft) {
-          openStepId.current = undefined;
-          form.setValues(previousDraft);
-          setCanUndo(previousDrafts.current.length > 0);
-        }
-      },
-      hasChanges: () => !areDraftsEqual(initialDraft, form.getValues()),
-    }),
-    [form, initialDraft, usedNameKeys],
-  );
+  const editor = useMemo<DraftEditor>(() => {
+    function endStep(): void {
+      openStepId.current = undefined;
+      setCommittedStyle(form.getValues().style);
+    }
+
+    function change(createNextDraft: (draft: ThemeDraft) => ThemeDraft, stepId?: string): void {
+      const draft = form.getValues();
+      const nextDraft = createNextDraft(draft);
+      if (areDraftsEqual(draft, nextDraft)) {
+        return;
+      }
+      if (stepId === undefined || stepId !== openStepId.current) {
+        previousDrafts.current.push(draft);
+        setCanUndo(true);
+      }
+      openStepId.current = stepId;
+      form.setValues(nextDraft);
+      if (stepId === undefined) {
+        endStep();
+      }
+    }
+
+    function undo(): void {
+      const previousDraft = previousDrafts.current.pop();
+      if (previousDraft) {
+        form.setValues(previousDraft);
+        setCanUndo(previousDrafts.current.length > 0);
+        endStep();
+      }
+    }
+
+    const hasChanges = (): boolean => !areDraftsEqual(initialDraft, form.getValues());
+    return { form, usedNameKeys, change, endStep, undo, hasChanges };
+  }, [form, initialDraft, usedNameKeys]);
 
   return (
     <DraftEditorContext value={editor}>
-      <CanUndoContext value={canUndo}>{children}</CanUndoContext>
+      <CanUndoContext value={canUndo}>
+        <CommittedStyleContext value={committedStyle}>{children}</CommittedStyleContext>
+      </CanUndoContext>
     </DraftEditorContext>
   );
 }
@@ -120,6 +129,11 @@ export function useDraftEditor(): DraftEditor {
 
 export function useCanUndo(): boolean {
   return useContext(CanUndoContext);
+}
+
+/** Returns the style as of the last finished step, for views that need not follow a drag. */
+export function useCommittedStyle(): ThemeStyle {
+  return useContext(CommittedStyleContext);
 }
 
 /** Returns the draft's value at `path`, and re-renders only when that value changes. */

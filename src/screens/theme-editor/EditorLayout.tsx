@@ -11,7 +11,7 @@ import { LivePreview } from './LivePreview';
 const MIN_TWO_COLUMN_WIDTH = 560;
 const MAX_TWO_COLUMN_WIDTH = 1100;
 /** The share of the height that the preview may take when it is above the controls. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.285;
+const MAX_PREVIEW_HEIGHT_FRACTION = { withToolbar: 0.285, withoutToolbar: 0.45 };
 /** Below these heights, as with the system keyboard open, the toolbar scrolls with the controls. */
 const MIN_PINNED_TOOLBAR_HEIGHT = { oneColumn: 460, twoColumns: 220 };
 const TOOLBAR_HEIGHT = 64;
@@ -35,7 +35,7 @@ export function EditorLayout({ children }: PropsWithChildren): ReactElement {
   const bottomPadding = Math.max(insets.bottom, SPACING.sm);
   const maxPreviewHeight = hasTwoColumns
     ? height - (isToolbarPinned ? TOOLBAR_HEIGHT + bottomPadding : SPACING.md)
-    : height * MAX_PREVIEW_HEIGHT_FRACTION;
+    : height * MAX_PREVIEW_HEIGHT_FRACTION[isToolbarPinned ? 'withToolbar' : 'withoutToolbar'];
   const toolbar = <EditorToolbar width={contentWidth} />;
 
   // Every layout keeps the controls at the same position in the tree, so a field keeps its focus.
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, alignSelf: 'center' },
   twoColumns: { flexDirection: 'row' },
   previewPane: {
+    justifyContent: 'center',
     gap: CARD_GAP,
     marginLeft: PAGE_MARGIN,
     marginTop: SPACING.xs,

@@ -2,27 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeySample } from '../../components/keyboard/KeySample';
-import { KEY_STYLES, type KeyStyle } from '../../domain/theme/theme';
+import { KEY_STYLES } from '../../domain/theme/theme';
 import { setStyleValues } from '../../domain/theme/themeDraft';
 import { strings } from '../../localization/strings';
 import { RADIUS, SPACING } from '../../styles/tokens';
-import { useDraftEditor, useDraftValue } from './DraftProvider';
+import { useCommittedStyle, useDraftEditor } from './DraftProvider';
 import { LabelledOption } from './LabelledOption';
 import { RING_OUTSET, SelectionRing } from './SelectionRing';
 
 const SAMPLE_HEIGHT = 64;
 
-/** Subscribes on its own, so that a slider drag redraws the sample but not its button. */
-function LiveKeySample({ keyStyle, width }: { keyStyle: KeyStyle; width: number }): ReactElement {
-  const themeStyle = useDraftValue('style');
-  return (
-    <KeySample themeStyle={{ ...themeStyle, keyStyle }} width={width} height={SAMPLE_HEIGHT} />
-  );
-}
-
 export function KeyStylePicker(): ReactElement {
   const { change } = useDraftEditor();
-  const selectedStyle = useDraftValue('style.keyStyle');
+  const themeStyle = useCommittedStyle();
   const [rowWidth, setRowWidth] = useState(0);
   const sampleWidth = rowWidth / KEY_STYLES.length - 2 * RING_OUTSET;
   return (
@@ -36,12 +28,18 @@ export function KeyStylePicker(): ReactElement {
         <LabelledOption
           key={keyStyle}
           label={strings.common.keyStyles[keyStyle]}
-          isSelected={keyStyle === selectedStyle}
+          isSelected={keyStyle === themeStyle.keyStyle}
           onPress={() => change(draft => setStyleValues(draft, { keyStyle }))}
         >
-          <SelectionRing isSelected={keyStyle === selectedStyle} radius={RADIUS.button}>
+          <SelectionRing isSelected={keyStyle === themeStyle.keyStyle} radius={RADIUS.button}>
             <View style={styles.sample}>
-              {sampleWidth > 0 && <LiveKeySample keyStyle={keyStyle} width={sampleWidth} />}
+              {sampleWidth > 0 && (
+                <KeySample
+                  themeStyle={{ ...themeStyle, keyStyle }}
+                  width={sampleWidth}
+                  height={SAMPLE_HEIGHT}
+                />
+              )}
             </View>
           </SelectionRing>
         </LabelledOption>
