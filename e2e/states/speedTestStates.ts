@@ -6,7 +6,7 @@ import { expect, getButton, openApp, openAppWith, openTab } from '../support/tes
 import type { ScreenState } from './screenState';
 
 /** Characters typed in each 5 s of a 60 s test. */
-const PACE = [17, 21, 23, 22, 25, 26, 23, 22, 25, 24, 23, 24];
+const PACE = [18, 22, 24, 23, 25, 26, 24, 23, 26, 25, 24, 26];
 
 /** Returns `text` with a wrong letter, an extra letter and a missed letter. */
 function addSlips(text: string): string {

@@ -15,13 +15,22 @@ interface StatProps {
 export function Stat({ label, value, style = styles.share }: StatProps): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
-      <AppText variant="heading" centered tabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <AppText
+        variant="heading"
+        centered
+        tabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {value}
       </AppText>
       <AppText
         variant="caption"
         color="secondaryText"
         centered
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
@@ -35,6 +44,6 @@ export function StatRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  share: { flexGrow: 1, minWidth: '28%' },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  share: { flex: 1 },
 });

@@ -19,11 +19,19 @@ interface WpmChartProps {
   label: string;
   /** At least one point, in ascending order of `x`. */
   points: readonly { x: number; wpm: number }[];
-  /** Spread evenly from the first point to the last. */
+  /** Up to three, spread evenly from the first point to the last. */
   xLabels: readonly string[];
   height: number;
   selectedIndex?: number;
   onSelect?(index: number): void;
+}
+
+function getLabelAlignment(index: number, labelCount: number): 'left' | 'center' | 'right' {
+  const middleIndex = (labelCount - 1) / 2;
+  if (index === middleIndex) {
+    return 'center';
+  }
+  return index < middleIndex ? 'left' : 'right';
 }
 
 /** A line chart that reaches into the side padding of its card. */
@@ -87,14 +95,14 @@ export function WpmChart({
           />
         )}
       </View>
-      <View aria-hidden style={[styles.xAxis, xLabels.length === 1 && styles.centered]}>
+      <View aria-hidden style={styles.xAxis}>
         {xLabels.map((xLabel, index) => (
           <AppText
             key={index}
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.xLabel}
+            style={[styles.xLabel, { textAlign: getLabelAlignment(index, xLabels.length) }]}
           >
             {xLabel}
           </AppText>
@@ -108,11 +116,9 @@ const styles = StyleSheet.create({
   chart: { marginLeft: -SPACING.lg, marginRight: -SPACING.md },
   xAxis: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     marginTop: -SPACING.xs,
     paddingLeft: PLOT_INSETS.left,
     paddingRight: PLOT_INSETS.right,
   },
-  centered: { justifyContent: 'center' },
-  xLabel: { fontSize: AXIS_FONT_SIZE, lineHeight: 14 },
+  xLabel: { flex: 1, fontSize: AXIS_FONT_SIZE, lineHeight: 14 },
 });

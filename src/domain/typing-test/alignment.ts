@@ -40,18 +40,15 @@ export interface Alignment {
   lastRow: Row;
 }
 
-function extendPath(path: Path, edit: Edit, passageIndex: number): Path {
-  const isTyped = edit !== 'skippedChar' && edit !== 'skippedWord';
-  return {
-    edit,
-    previous: path,
-    cost: path.cost + COSTS[edit],
-    passageIndex,
-    correctChars: path.correctChars + (edit === 'correct' ? 1 : 0),
-    typedChars: path.typedChars + (isTyped ? 1 : 0),
-    allowsCapital: false,
-  };
-}
+const EMPTY_PATH: Path = {
+  edit: 'correct',
+  previous: undefined,
+  cost: 0,
+  passageIndex: 0,
+  correctChars: 0,
+  typedChars: 0,
+  allowsCapital: false,
+};
 
 /** Keeps the cheapest path to each passage index within BAND_RADIUS of `centerIndex`. */
 class Band {
@@ -65,13 +62,28 @@ class Band {
     this.paths = new Array(this.endIndex - this.startIndex + 1).fill(undefined);
   }
 
-  addPath(path: Path): void {
-    if (path.passageIndex < this.startIndex || path.passageIndex > this.endIndex) {
+  addEmptyPath(): void {
+    this.paths[0] = EMPTY_PATH;
+  }
+
+  /** Adds `path` followed by `edit`, if that is the cheapest path to `passageIndex` so far. */
+  extend(path: Path, edit: Edit, passageIndex: number, allowsCapital = false): void {
+    if (passageIndex < this.startIndex || passageIndex > this.endIndex) {
       return;
     }
-    const offset = path.passageIndex - this.startIndex;
-    if (path.cost < (this.paths[offset]?.cost ?? Infinity)) {
-      this.paths[offset] = path;
+    const offset = passageIndex - this.startIndex;
+    const cost = path.cost + COSTS[edit];
+    if (cost < (this.paths[offset]?.cost ?? Infinity)) {
+      const isTyped = edit !== 'skippedChar' && edit !== 'skippedWord';
+      this.paths[offset] = {
+        edit,
+        previous: path,
+        cost,
+        passageIndex,
+        correctChars: path.correctChars + (edit === 'correct' ? 1 : 0),
+        typedChars: path.typedChars + (isTyped ? 1 : 0),
+        allowsCapital,
+      };
     }
   }
 
@@ -86,11 +98,11 @@ function completeRow(band: Band, passageText: string, char: string, previous?: R
   const paths: Path[] = [];
   band.forEachPath(path => {
     paths.push(path);
-    band.addPath(extendPath(path, 'skippedChar', path.passageIndex + 1));
+    band.extend(path, 'skippedChar', path.passageIndex + 1);
     const spaceIndex = passageText.indexOf(' ', path.passageIndex);
     if (spaceIndex !== -1) {
-      band.addPath(extendPath(path, 'skippedWord', spaceIndex));
-      band.addPath(extendPath(path, 'skippedWord', spaceIndex + 1));
+      band.extend(path, 'skippedWord', spaceIndex);
+      band.extend(path, 'skippedWord', spaceIndex + 1);
     }
   });
   const bestPath = paths.reduce((best, path) => (path.cost < best.cost ? path : best));
@@ -103,15 +115,14 @@ function appendRow(row: Row, passageText: string, char: string): Row {
     const expectedChar = passageText[path.passageIndex];
     const isCorrect =
       char === expectedChar || (path.allowsCapital && char.toLowerCase() === expectedChar);
-    band.addPath(extendPath(path, isCorrect ? 'correct' : 'wrong', path.passageIndex + 1));
-    band.addPath(extendPath(path, 'extra', path.passageIndex));
+    band.extend(path, isCorrect ? 'correct' : 'wrong', path.passageIndex + 1);
+    band.extend(path, 'extra', path.passageIndex);
   }
   // Keyboards turn a double space into ". ", which counts as the space that the passage expects.
   if (char === ' ' && row.char === '.') {
     for (const path of row.previous?.paths ?? []) {
       if (passageText[path.passageIndex] === ' ') {
-        const spacePath = extendPath(path, 'correct', path.passageIndex + 1);
-        band.addPath({ ...spacePath, allowsCapital: true });
+        band.extend(path, 'correct', path.passageIndex + 1, true);
       }
     }
   }
@@ -120,15 +131,7 @@ function appendRow(row: Row, passageText: string, char: string): Row {
 
 export function createAlignment(passageText: string): Alignment {
   const band = new Band(0, passageText.length);
-  band.addPath({
-    edit: 'correct',
-    previous: undefined,
-    cost: 0,
-    passageIndex: 0,
-    correctChars: 0,
-    typedChars: 0,
-    allowsCapital: false,
-  });
+  band.addEmptyPath();
   return { passageText, typedText: '', lastRow: completeRow(band, passageText, '') };
 }
 

@@ -1,4 +1,5 @@
 import type { Path } from './alignment';
+import type { PassageRange } from './passageLayout';
 
 /** One character per mark, so that a word's marks are a string that compares by value. */
 export const MARKS = {
@@ -16,12 +17,16 @@ function getMark({ edit, previous }: Path): string {
   return edit === 'wrong' ? MARKS.wrong : MARKS.skipped;
 }
 
-/** Returns a mark for each passage character from `startIndex` to the end of `lastPath`. */
-export function getMarks(lastPath: Path, startIndex: number): string {
+/** Returns a mark for each character of `range` that `lastPath` has passed. */
+export function getMarks(lastPath: Path, { startIndex, text }: PassageRange): string {
+  const endIndex = startIndex + text.length;
   let marks = '';
   for (let path = lastPath; path.previous && path.passageIndex > startIndex; path = path.previous) {
-    const charCount = path.passageIndex - Math.max(startIndex, path.previous.passageIndex);
-    marks = getMark(path).repeat(charCount) + marks;
+    if (path.previous.passageIndex < endIndex) {
+      const charCount =
+        Math.min(endIndex, path.passageIndex) - Math.max(startIndex, path.previous.passageIndex);
+      marks = getMark(path).repeat(charCount) + marks;
+    }
   }
   return marks;
 }

@@ -1,14 +1,10 @@
 import fc from 'fast-check';
 
 import { PASSAGES } from '../../data/passages';
-import { breakLines, findCaretPosition, findFirstVisibleLineIndex } from './passageLayout';
-
-function joinWords(line) {
-  return line.words.map(word => word.text).join('');
-}
+import { breakLines, findFirstVisibleLineIndex, findLineIndex } from './passageLayout';
 
 it('breaks lines between words', () => {
-  expect(breakLines('The boat left before dawn', 12).map(joinWords)).toEqual([
+  expect(breakLines('The boat left before dawn', 12).map(line => line.text)).toEqual([
     'The boat ',
     'left before ',
     'dawn',
@@ -21,20 +17,25 @@ it('fits every line of every passage in 16 or more columns', () => {
       fc.constantFrom(...PASSAGES),
       fc.integer({ min: 16, max: 60 }),
       ({ text }, columnCount) =>
-        breakLines(text, columnCount).every(line => line.length <= columnCount),
+        breakLines(text, columnCount).every(line => line.text.length <= columnCount),
     ),
     { seed: 5 },
   );
 });
 
 it.each([
-  [8, { lineIndex: 0, column: 8, word: { text: 'boat ', column: 4 } }],
-  [9, { lineIndex: 1, column: 0, word: { text: 'left', column: 0 } }],
-  [13, { lineIndex: 1, column: 4, word: { text: 'left', column: 0 } }],
-])('finds the caret at passage index %i', (passageIndex, expectedPosition) => {
-  expect(findCaretPosition(breakLines('The boat left', 12), passageIndex)).toEqual(
-    expectedPosition,
-  );
+  [8, 0],
+  [9, 1],
+  [13, 1],
+])('finds passage index %i on line %i', (passageIndex, expectedIndex) => {
+  expect(findLineIndex(breakLines('The boat left', 12), passageIndex)).toBe(expectedIndex);
+});
+
+it('gives each word its passage index', () => {
+  expect(breakLines('The boat left before', 12)[1].words).toEqual([
+    { startIndex: 9, text: 'left ' },
+    { startIndex: 14, text: 'before' },
+  ]);
 });
 
 it.each([

@@ -1,46 +1,38 @@
-export interface PassageWord {
-  /** Includes the space after the word. */
+export interface PassageRange {
+  /** The passage index of the first character. */
+  startIndex: number;
   text: string;
-  column: number;
 }
 
-export interface PassageLine {
-  /** The passage index of the line's first character. */
-  startIndex: number;
-  length: number;
+/** A word's text includes the space after it. */
+export type PassageWord = PassageRange;
+
+export interface PassageLine extends PassageRange {
   words: PassageWord[];
 }
 
-export interface CaretPosition {
-  lineIndex: number;
-  column: number;
-  word: PassageWord;
+export function containsIndex({ startIndex, text }: PassageRange, passageIndex: number): boolean {
+  return passageIndex >= startIndex && passageIndex < startIndex + text.length;
 }
 
 /** Breaks monospaced text into lines of at most `columnCount` characters, between words. */
 export function breakLines(passageText: string, columnCount: number): PassageLine[] {
-  let line: PassageLine = { startIndex: 0, length: 0, words: [] };
-  const lines = [line];
-  for (const text of passageText.match(/\S+ ?/g) ?? []) {
-    if (line.length > 0 && line.length + text.length > columnCount) {
-      line = { startIndex: line.startIndex + line.length, length: 0, words: [] };
-      lines.push(line);
+  const lines: PassageLine[] = [];
+  for (const { 0: text, index: startIndex } of passageText.matchAll(/\S+ ?/g)) {
+    const line = lines.at(-1);
+    if (line && line.text.length + text.length <= columnCount) {
+      line.text += text;
+      line.words.push({ startIndex, text });
+    } else {
+      lines.push({ startIndex, text, words: [{ startIndex, text }] });
     }
-    line.words.push({ text, column: line.length });
-    line.length += text.length;
   }
   return lines;
 }
 
-export function findCaretPosition(
-  lines: readonly PassageLine[],
-  passageIndex: number,
-): CaretPosition {
-  const lineIndex = lines.filter(line => line.startIndex <= passageIndex).length - 1;
-  const { startIndex, words } = lines[lineIndex] as PassageLine;
-  const column = passageIndex - startIndex;
-  const word = words.filter(candidate => candidate.column <= column).at(-1) as PassageWord;
-  return { lineIndex, column, word };
+/** Returns the last line for the end of the passage. */
+export function findLineIndex(lines: readonly PassageLine[], passageIndex: number): number {
+  return lines.filter(line => line.startIndex <= passageIndex).length - 1;
 }
 
 /** Keeps one typed line above the caret, if that leaves a line to read below it. */

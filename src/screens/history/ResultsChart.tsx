@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { WpmChart } from '../../components/WpmChart';
 import { selectResultPoints } from '../../domain/history/chartData';
-import { formatDay, formatDayAndTime } from '../../domain/history/resultDates';
+import { formatDayAndTime, getDateLabels } from '../../domain/history/resultDates';
 import type { TestResult } from '../../domain/typing-test/testResult';
 import { strings } from '../../localization/strings';
 import { useColors } from '../../styles/appTheme';
@@ -19,13 +19,6 @@ interface ResultsChartProps {
   /** At least one result, newest first. */
   results: readonly TestResult[];
   todayMs: number;
-}
-
-/** Returns the days of the oldest, middle and newest results. */
-function getDayLabels({ results, todayMs }: ResultsChartProps): string[] {
-  const lastIndex = results.length - 1;
-  const indexes = new Set([lastIndex, Math.floor(lastIndex / 2), 0]);
-  return [...indexes].map(index => formatDay((results[index] as TestResult).completedAt, todayMs));
 }
 
 function SelectedResult({
@@ -58,7 +51,7 @@ export function ResultsChart({ results, todayMs }: ResultsChartProps): ReactElem
       <WpmChart
         label={text.chart(results.length)}
         points={points}
-        xLabels={getDayLabels({ results, todayMs })}
+        xLabels={getDateLabels(results, todayMs)}
         height={CHART_HEIGHT}
         selectedIndex={selectedIndex}
         onSelect={index => setSelectedResultId(points[index]?.result.id)}

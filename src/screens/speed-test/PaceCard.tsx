@@ -6,7 +6,7 @@ import { WpmChart } from '../../components/WpmChart';
 import type { PaceSample } from '../../domain/typing-test/pace';
 import { strings } from '../../localization/strings';
 
-const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 170;
 
 const { result: text, formatSeconds } = strings.speedTest;
 

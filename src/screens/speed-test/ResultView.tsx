@@ -9,7 +9,7 @@ import { describeWriteFailure } from '../../components/toast';
 import { WarningBanner } from '../../components/WarningBanner';
 import type { TestReport } from '../../domain/typing-test/testSession';
 import { strings } from '../../localization/strings';
-import { CARD_GAP } from '../../styles/tokens';
+import { CARD_GAP, SPACING } from '../../styles/tokens';
 import { PaceCard } from './PaceCard';
 import { ScoreCard } from './ScoreCard';
 import { useInputGuard } from './useInputGuard';
@@ -42,7 +42,7 @@ export function ResultView({
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView style={styles.content} contentContainerStyle={styles.cards}>
         <ScreenTitle title={text.title}>
           <Button
             compact
@@ -83,6 +83,9 @@ export function ResultView({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: CARD_GAP, paddingVertical: CARD_GAP },
+  // The buttons follow the content, and stay on screen when it has to scroll.
+  content: { flexGrow: 0 },
+  cards: { paddingBottom: SPACING.sm },
+  actions: { flexDirection: 'row', gap: CARD_GAP, paddingVertical: SPACING.sm },
   action: { flex: 1 },
 });

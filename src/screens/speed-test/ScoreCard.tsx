@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   },
   wpm: { fontSize: 72, lineHeight: 84, letterSpacing: -2.5 },
   unit: { marginTop: -6 },
-  feedback: { marginTop: SPACING.sm, marginBottom: 2 },
+  // The width limit breaks the accuracy suffix into two even lines.
+  feedback: { maxWidth: 260, alignSelf: 'center', marginTop: SPACING.sm, marginBottom: 2 },
 });

@@ -58,9 +58,11 @@ export function StartView({
           value={durationSec}
           onChange={chooseDuration}
         />
-        <View style={styles.best}>
-          {results && <BestLine durationSec={durationSec} bestWpm={bestResult?.wpm} />}
-        </View>
+        {!hasReadFailed && (
+          <View style={styles.best}>
+            {results && <BestLine durationSec={durationSec} bestWpm={bestResult?.wpm} />}
+          </View>
+        )}
         <Button label={start.action} onPress={() => onStart(durationSec)} />
       </Card>
       {results && <RecentResults results={results} bestResult={bestResult} />}

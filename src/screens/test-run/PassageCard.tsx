@@ -3,15 +3,16 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import type { Alignment } from '../../domain/typing-test/alignment';
 import { useColors } from '../../styles/appTheme';
 import { CARD_SHADOW, RADIUS, SPACING } from '../../styles/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { CharWidthProbe } from './CharWidthProbe';
 import { countVisibleLines, createPassageGrid } from './passageGrid';
 import { PassageView } from './PassageView';
+import type { TestSessionStore } from './TestSessionStore';
 
 const PADDING = { left: 20, right: SPACING.sm, vertical: SPACING.md };
+const NOTICE_AREA_HEIGHT = 56;
 
 export interface PassageNotice {
   icon: IconName;
@@ -19,10 +20,10 @@ export interface PassageNotice {
 }
 
 interface PassageCardProps {
-  alignment: Alignment;
+  store: TestSessionStore;
   width: number;
   maxHeight: number;
-  /** Covers the last line, where the keyboard cannot hide it. */
+  /** Shown under the card, or over its last line if the keyboard leaves no room. */
   notice: PassageNotice | undefined;
   onPress(): void;
 }
@@ -40,7 +41,7 @@ function Notice({ icon, text }: PassageNotice): ReactElement {
 }
 
 export function PassageCard({
-  alignment,
+  store,
   width,
   maxHeight,
   notice,
@@ -55,26 +56,27 @@ export function PassageCard({
     [textWidth, fontScale, measuredCharWidth],
   );
   return (
-    // Screen readers reach the lines and the field directly, so the card is not a control for them.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.card }]}
-    >
-      <CharWidthProbe fontSize={grid.fontSize} onMeasure={setMeasuredCharWidth} />
-      <PassageView
-        alignment={alignment}
-        grid={grid}
-        columnCount={Math.floor(textWidth / grid.charWidth)}
-        visibleLineCount={countVisibleLines(maxHeight - 2 * PADDING.vertical, grid)}
-      />
-      {notice && <Notice {...notice} />}
+    // Screen readers reach the lines and the field directly, so this is not a control for them.
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.area}>
+      <View style={styles.cardAndNotice}>
+        <View style={[styles.card, { backgroundColor: colors.card }]}>
+          <CharWidthProbe fontSize={grid.fontSize} onMeasure={setMeasuredCharWidth} />
+          <PassageView
+            store={store}
+            grid={grid}
+            columnCount={Math.floor(textWidth / grid.charWidth)}
+            visibleLineCount={countVisibleLines(maxHeight - 2 * PADDING.vertical, grid)}
+          />
+        </View>
+        {notice && <Notice {...notice} />}
+      </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1 },
+  cardAndNotice: { maxHeight: '100%', paddingBottom: NOTICE_AREA_HEIGHT },
   card: {
     paddingLeft: PADDING.left,
     paddingRight: PADDING.right,
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
   },
   notice: {
     position: 'absolute',
-    bottom: SPACING.md,
+    bottom: SPACING.xs,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,21 +1,24 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
-import { createAlignment, updateAlignment } from '../../domain/typing-test/alignment';
+import { createSession } from '../../domain/typing-test/testSession';
 import { AppThemeProvider } from '../../styles/appTheme';
 import { LIGHT_COLORS } from '../../styles/colors';
 import { PassageView } from './PassageView';
-import { WordText } from './WordText';
+import { TestSessionStore } from './TestSessionStore';
+import * as wordTextModule from './WordText';
 
 const GRID = { fontSize: 20, charWidth: 12, lineHeight: 40 };
 const PASSAGE = 'The boat left before dawn, and the gulls followed it. '.repeat(24);
 
-function createView(fieldText) {
-  const alignment = updateAlignment(createAlignment(PASSAGE), fieldText);
-  return <PassageView alignment={alignment} grid={GRID} columnCount={24} visibleLineCount={5} />;
-}
-
-function renderView(fieldText) {
-  return render(createView(fieldText), { wrapper: AppThemeProvider });
+async function renderView(fieldText) {
+  const store = new TestSessionStore(createSession({ id: 'harbour', text: PASSAGE }, 60));
+  for (let length = 1; length <= fieldText.length; length++) {
+    store.changeText(fieldText.slice(0, length));
+  }
+  await render(<PassageView store={store} grid={GRID} columnCount={24} visibleLineCount={5} />, {
+    wrapper: AppThemeProvider,
+  });
+  return store;
 }
 
 describe('a keystroke', () => {
@@ -26,13 +29,13 @@ describe('a keystroke', () => {
     ['that ends a word', 8, ['boat ', 'left ']],
     ['at character 1,000', 1000, ['and ']],
   ])('%s re-renders only the words that changed', async (_, index, expectedWords) => {
-    const renderWord = jest.spyOn(WordText, 'type');
-    await renderView(PASSAGE.slice(0, index));
+    const renderWord = jest.spyOn(wordTextModule, 'WordText');
+    const store = await renderView(PASSAGE.slice(0, index));
     renderWord.mockClear();
 
-    await screen.rerender(createView(PASSAGE.slice(0, index + 1)));
+    await act(() => store.changeText(PASSAGE.slice(0, index + 1)));
 
-    expect(renderWord.mock.calls.map(([props]) => props.text)).toEqual(expectedWords);
+    expect(renderWord.mock.calls.map(([props]) => props.word.text)).toEqual(expectedWords);
   });
 });
 

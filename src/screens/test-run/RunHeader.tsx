@@ -1,21 +1,21 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Stat } from '../../components/Stat';
+import { getBestPath } from '../../domain/typing-test/alignment';
+import { calculateAccuracy } from '../../domain/typing-test/metrics';
+import type { TestSession } from '../../domain/typing-test/testSession';
 import { strings } from '../../localization/strings';
 import { SPACING } from '../../styles/tokens';
+import { useSessionValue, type TestSessionStore } from './TestSessionStore';
 import { TimeBar } from './TimeBar';
 
 const { run, accuracy: accuracyLabel, formatPercent, noValue, wpmUnit } = strings.speedTest;
 
 interface RunHeaderProps {
-  durationSec: number;
-  remainingSec: number;
-  wpm: number | undefined;
-  /** Undefined while nothing is typed. */
-  accuracy: number | undefined;
+  store: TestSessionStore;
   /** Puts the buttons on the line of the figures, where the keyboard leaves little height. */
   isCompact: boolean;
   onClose(): void;
@@ -26,15 +26,31 @@ function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export const RunHeader = memo(function RunHeaderContent({
-  durationSec,
-  remainingSec,
-  wpm,
-  accuracy,
-  isCompact,
-  onClose,
-  onRestart,
-}: RunHeaderProps): ReactElement {
+/** Returns whole percent, so that few keystrokes change it, or undefined if nothing is typed. */
+function getLiveAccuracy({ alignment }: TestSession): number | undefined {
+  const { correctChars, typedChars } = getBestPath(alignment);
+  return typedChars === 0 ? undefined : Math.floor(calculateAccuracy(correctChars, typedChars));
+}
+
+function LiveAccuracy({
+  store,
+  style,
+}: {
+  store: TestSessionStore;
+  style: ViewStyle;
+}): ReactElement {
+  const accuracy = useSessionValue(store, getLiveAccuracy);
+  const value = accuracy === undefined ? noValue : formatPercent(accuracy);
+  return <Stat label={accuracyLabel} value={value} style={style} />;
+}
+
+export function RunHeader({ store, isCompact, onClose, onRestart }: RunHeaderProps): ReactElement {
+  const durationSec = useSessionValue(store, session => session.durationSec);
+  const remainingSec = useSessionValue(store, session =>
+    Math.ceil(durationSec - session.elapsedSec),
+  );
+  const wpm = useSessionValue(store, session => session.liveWpm);
+  const statStyle = isCompact ? styles.compactStat : styles.stat;
   const closeButton = (
     <IconButton icon="close" label={run.close} onPress={onClose} style={styles.close} />
   );
@@ -64,19 +80,15 @@ export const RunHeader = memo(function RunHeaderContent({
         <Stat
           label={wpmUnit}
           value={wpm === undefined ? noValue : String(Math.round(wpm))}
-          style={isCompact ? styles.compactStat : styles.stat}
+          style={statStyle}
         />
-        <Stat
-          label={accuracyLabel}
-          value={accuracy === undefined ? noValue : formatPercent(accuracy)}
-          style={isCompact ? styles.compactStat : styles.stat}
-        />
+        <LiveAccuracy store={store} style={statStyle} />
         {isCompact && restartButton}
       </View>
       <TimeBar remainingFraction={remainingSec / durationSec} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },

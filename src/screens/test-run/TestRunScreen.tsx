@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   AccessibilityInfo,
   Keyboard,
@@ -9,13 +9,12 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Screen, screenStyles } from '../../components/Screen';
-import { getBestPath } from '../../domain/typing-test/alignment';
-import { calculateAccuracy } from '../../domain/typing-test/metrics';
 import { strings } from '../../localization/strings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SPACING } from '../../styles/tokens';
 import { PassageCard, type PassageNotice } from './PassageCard';
 import { RunHeader } from './RunHeader';
+import { useSessionValue } from './TestSessionStore';
 import { TypingField } from './TypingField';
 import { useTestExit } from './useTestExit';
 import { useTestSession } from './useTestSession';
@@ -29,8 +28,8 @@ const PASTE_NOTICE: PassageNotice = { icon: 'clipboard-outline', text: run.paste
 const UNFOCUSED_NOTICE: PassageNotice = { icon: 'hand-left-outline', text: run.unfocused };
 
 export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>): ReactElement {
-  const { session, changeText, typeSpace, restart } = useTestSession(route.params.durationSec);
-  useTestExit(session, navigation);
+  const { store, passageId, restart } = useTestSession(route.params.durationSec);
+  useTestExit(store, navigation);
 
   const frame = useSafeAreaFrame();
   const [screenHeight, setScreenHeight] = useState(frame.height);
@@ -41,27 +40,26 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
 
   const fieldRef = useRef<TextInputInstance>(null);
   const [isFieldFocused, setIsFieldFocused] = useState(true);
-  const showKeyboard = useCallback(() => {
+  const showKeyboard = (): void => {
     // Android's back button hides the keyboard but keeps the focus, and then focus() does nothing.
     if (!Keyboard.isVisible()) {
       fieldRef.current?.blur();
     }
     fieldRef.current?.focus();
-  }, []);
-  const restartTest = useCallback(() => {
+  };
+  const restartTest = (): void => {
     restart();
     showKeyboard();
-  }, [restart, showKeyboard]);
-  const closeTest = useCallback(() => navigation.goBack(), [navigation]);
+  };
 
+  const wasPasteRejected = useSessionValue(store, session => session.wasPasteRejected);
+  const pasteNotice = wasPasteRejected ? PASTE_NOTICE : undefined;
   useEffect(() => {
-    if (session.wasPasteRejected) {
+    if (wasPasteRejected) {
       AccessibilityInfo.announceForAccessibility(run.pasteRejected);
     }
-  }, [session.wasPasteRejected]);
+  }, [wasPasteRejected]);
 
-  const { correctChars, typedChars } = getBestPath(session.alignment);
-  const pasteNotice = session.wasPasteRejected ? PASTE_NOTICE : undefined;
   return (
     <Screen>
       <View
@@ -69,30 +67,19 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
         onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
       >
         <RunHeader
-          durationSec={session.durationSec}
-          remainingSec={Math.ceil(session.durationSec - session.elapsedSec)}
-          wpm={session.liveWpm}
-          accuracy={
-            typedChars === 0 ? undefined : Math.floor(calculateAccuracy(correctChars, typedChars))
-          }
+          store={store}
           isCompact={screenHeight < MIN_FULL_HEADER_HEIGHT}
-          onClose={closeTest}
+          onClose={() => navigation.goBack()}
           onRestart={restartTest}
         />
         <View
           style={styles.passageArea}
           onLayout={event => setPassageArea(event.nativeEvent.layout)}
         >
-          <TypingField
-            ref={fieldRef}
-            text={session.fieldText}
-            onChangeText={changeText}
-            onReturn={typeSpace}
-            onFocusChange={setIsFieldFocused}
-          />
+          <TypingField ref={fieldRef} store={store} onFocusChange={setIsFieldFocused} />
           <PassageCard
-            key={session.passage.id}
-            alignment={session.alignment}
+            key={passageId}
+            store={store}
             width={passageArea.width}
             maxHeight={passageArea.height}
             notice={isFieldFocused ? pasteNotice : UNFOCUSED_NOTICE}

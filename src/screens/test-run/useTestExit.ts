@@ -3,32 +3,32 @@ import { AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { showToast } from '../../components/toast';
-import { createReport, type TestSession } from '../../domain/typing-test/testSession';
+import { createReport } from '../../domain/typing-test/testSession';
 import { strings } from '../../localization/strings';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useSessionValue, type TestSessionStore } from './TestSessionStore';
 
 const { run } = strings.speedTest;
 
 /** Leaves the run view: with a report when the test ends, and without one in the background. */
 export function useTestExit(
-  session: TestSession,
+  store: TestSessionStore,
   navigation: RootScreenProps<'TestRun'>['navigation'],
 ): void {
-  const finishedSession = session.isFinished ? session : undefined;
-  const hasStarted = session.startedAtMs !== undefined;
+  const isFinished = useSessionValue(store, session => session.isFinished);
 
   useEffect(() => {
     // A closed screen stays mounted during its transition, and its clock can expire there.
-    if (!finishedSession || !navigation.isFocused()) {
+    if (!isFinished || !navigation.isFocused()) {
       return;
     }
     const completedAt = new Date().toISOString();
-    const report = createReport(finishedSession, { id: createUuid(), completedAt });
+    const report = createReport(store.getSession(), { id: createUuid(), completedAt });
     navigation.popTo('Tabs', { screen: 'SpeedTest', params: { report } });
     if (!report) {
       showToast({ kind: 'info', title: run.nothingTyped });
     }
-  }, [finishedSession, navigation]);
+  }, [isFinished, navigation, store]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
@@ -36,10 +36,10 @@ export function useTestExit(
         return;
       }
       navigation.goBack();
-      if (hasStarted) {
+      if (store.getSession().startedAtMs !== undefined) {
         showToast({ kind: 'info', title: run.cancelled, detail: run.cancelledDetail });
       }
     });
     return () => subscription.remove();
-  }, [hasStarted, navigation]);
+  }, [navigation, store]);
 }
