@@ -4,13 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './components/ToastHost';
+import { KeyboardStatusProvider } from './context/keyboardStatus';
 import { ServicesContext, type Services } from './context/services';
 import { ThemeStoreContext } from './context/store';
+import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/startup/CrashScreen';
 import { Startup } from './screens/startup/Startup';
 import { ThemeStore } from './storage/ThemeStore';
 import { AppThemeProvider } from './styles/appTheme';
-import { RootNavigator } from './navigation/RootNavigator';
 
 export function App({ services }: { services: Services }): ReactElement {
   const themeStore = useMemo(() => new ThemeStore(services.sharedStorage), [services]);
@@ -21,9 +22,11 @@ export function App({ services }: { services: Services }): ReactElement {
           <ServicesContext value={services}>
             <ThemeStoreContext value={themeStore}>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <Startup>
-                  {initialRouteName => <RootNavigator initialRouteName={initialRouteName} />}
-                </Startup>
+                <KeyboardStatusProvider>
+                  <Startup>
+                    {initialRouteName => <RootNavigator initialRouteName={initialRouteName} />}
+                  </Startup>
+                </KeyboardStatusProvider>
               </ErrorBoundary>
               <ToastHost />
             </ThemeStoreContext>

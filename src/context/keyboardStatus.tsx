@@ -20,12 +20,12 @@ export interface KeyboardStatus {
 }
 
 interface KeyboardStatusContextValue extends KeyboardStatus {
-  refreshStatus(): Promise<void>;
+  refreshStatus(): Promise<KeyboardStatus>;
 }
 
 const KeyboardStatusContext = createContext<KeyboardStatusContextValue | null>(null);
 
-/** Queries the status on mount and each time the app returns to the foreground. */
+/** Queries the status each time the app returns to the foreground. Startup makes the first query. */
 export function KeyboardStatusProvider({ children }: PropsWithChildren): ReactElement {
   const { keyboardStatus } = useServices();
   const [isEnabled, setIsEnabled] = useState<boolean | null>(null);
@@ -41,10 +41,10 @@ export function KeyboardStatusProvider({ children }: PropsWithChildren): ReactEl
     setIsEnabled(answers[0]);
     setIsSelected(answers[1]);
     setHasFullAccess(answers[2]);
+    return { isEnabled: answers[0], isSelected: answers[1], hasFullAccess: answers[2] };
   }, [keyboardStatus]);
 
   useEffect(() => {
-    refreshStatus();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         refreshStatus();

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native/core';
 
-import { KeyboardStatusProvider } from '../context/keyboardStatus';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicenseScreen } from '../screens/about/LicenseScreen';
 import { KeyboardLayoutScreen } from '../screens/settings/KeyboardLayoutScreen';
@@ -47,27 +46,25 @@ export function RootNavigator({
   const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <KeyboardStatusProvider>
-        <Stack.Navigator
-          initialRouteName={initialRouteName}
-          screenOptions={{
-            headerShown: false,
-            cardStyle: styles.card,
-            animation: isMotionReduced ? 'none' : undefined,
-          }}
-        >
-          <Stack.Screen name="Setup" component={SetupScreen} />
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="ThemeDetail" component={ThemeDetailScreen} />
-          <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
-          <Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
-          <Stack.Screen name="TestRun" component={TestRunScreen} />
-          <Stack.Screen name="KeyboardLayout" component={KeyboardLayoutScreen} />
-          <Stack.Screen name="RestoreSummary" component={RestoreSummaryScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="License" component={LicenseScreen} />
-        </Stack.Navigator>
-      </KeyboardStatusProvider>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          animation: isMotionReduced ? 'none' : undefined,
+        }}
+      >
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ThemeDetail" component={ThemeDetailScreen} />
+        <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
+        <Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
+        <Stack.Screen name="TestRun" component={TestRunScreen} />
+        <Stack.Screen name="KeyboardLayout" component={KeyboardLayoutScreen} />
+        <Stack.Screen name="RestoreSummary" component={RestoreSummaryScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Page } from '../../components/surfaces';
-import { useServices } from '../../context/services';
+import { useKeyboardStatus } from '../../context/keyboardStatus';
 import { useThemeStore } from '../../context/store';
 import { useLoad } from '../../hooks/useLoad';
 import { strings } from '../../localization/strings';
@@ -17,19 +17,15 @@ interface StartupProps {
 /** Shows the launch screen's colour until storage and the keyboard status select the first screen. */
 export function Startup({ children }: StartupProps): ReactElement {
   const themeStore = useThemeStore();
-  const { keyboardStatus } = useServices();
+  const { refreshStatus } = useKeyboardStatus();
   const [initialRouteName, setInitialRouteName] = useState<InitialRouteName>();
 
   const { status, retry } = useLoad(
     useCallback(async () => {
-      const [isKeyboardEnabled] = await Promise.all([
-        // An unknown status never blocks the user.
-        keyboardStatus.isKeyboardEnabled().catch(() => null),
-        themeStore.load(),
-      ]);
+      const [{ isEnabled }] = await Promise.all([refreshStatus(), themeStore.load()]);
       const { setupCompleted } = themeStore.getSnapshot().settings;
-      setInitialRouteName(setupCompleted && isKeyboardEnabled !== false ? 'Tabs' : 'Setup');
-    }, [keyboardStatus, themeStore]),
+      setInitialRouteName(setupCompleted && isEnabled !== false ? 'Tabs' : 'Setup');
+    }, [refreshStatus, themeStore]),
   );
 
   if (initialRouteName) {
