@@ -62,7 +62,7 @@ test('a row slides back when its deletion cannot be saved', async ({ page }) => 
 test('a tap on a point shows its result', async ({ page }) => {
   await openHistory(page);
 
-  await page.getByRole('img', { name: /^Chart/ }).tap();
+  await page.getByTestId('wpm-chart').tap();
 
   await expect(page.getByTestId('chart-selection')).toContainText('45.0 WPM');
 });

@@ -124,7 +124,7 @@ export const speedTestStates: ScreenState[] = [
     name: 'history-selected-point',
     async open(page) {
       await openHistory(page);
-      await page.getByRole('img', { name: /^Chart/ }).click();
+      await page.getByTestId('wpm-chart').click();
     },
   },
   {

@@ -42,8 +42,10 @@ export function ResultRow({
       <Row title={date} subtitle={detail}>
         <View style={styles.score}>
           {isBest && <Icon name="trophy" color="amber" size={16} />}
-          <AppText variant="section" tabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {formatWpm(result.wpm)}
+          <View style={styles.wpm}>
+            <AppText variant="section" tabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {formatWpm(result.wpm)}
+            </AppText>
             <AppText
               variant="caption"
               color="secondaryText"
@@ -51,7 +53,7 @@ export function ResultRow({
             >
               {` ${wpmUnit}`}
             </AppText>
-          </AppText>
+          </View>
         </View>
       </Row>
     </View>
@@ -60,4 +62,5 @@ export function ResultRow({
 
 const styles = StyleSheet.create({
   score: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -SPACING.sm },
+  wpm: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { AXIS_INTERVAL_COUNT, createWpmAxis } from '../domain/history/chartData';
+import {
+  AXIS_INTERVAL_COUNT,
+  createWpmAxis,
+  findNearestPointIndex,
+} from '../domain/history/chartData';
 import { useColors } from '../styles/appTheme';
 import { SPACING } from '../styles/tokens';
 import { FONT_FAMILY, MAX_COMPACT_FONT_SCALE } from '../styles/typography';
@@ -48,13 +52,22 @@ export function WpmChart({
   // chart-kit chooses its own ticks, so values are plotted in grid steps to get one tick per step.
   const { minWpm, stepWpm } = createWpmAxis(points.map(point => point.wpm));
   const data = points.map(({ x, wpm }) => ({ x, steps: (wpm - minWpm) / stepWpm }));
+  const selectPointAt = (locationX: number): void => {
+    const plotWidth = width - PLOT_INSETS.left - PLOT_INSETS.right;
+    onSelect?.(findNearestPointIndex(points, (locationX - PLOT_INSETS.left) / plotWidth));
+  };
   return (
     <View
       testID="wpm-chart"
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <View style={{ height }}>
+      {/* chart-kit's own selection fires on touch down, so it would also fire for each scroll. */}
+      <View
+        style={[styles.plot, { height }]}
+        onStartShouldSetResponder={() => onSelect !== undefined}
+        onResponderRelease={event => selectPointAt(event.nativeEvent.locationX)}
+      >
         {width > 0 && (
           <LineChart
             accessibilityLabel={label}
@@ -83,15 +96,7 @@ export function WpmChart({
             labelStrategy="hide"
             legend={false}
             crosshair={{ color: colors.link, strokeDasharray: [3, 3] }}
-            // An undefined index would make chart-kit keep a selection of its own.
-            selectedIndex={selectedIndex ?? -1}
-            interaction={
-              onSelect && {
-                mode: 'tap',
-                deselectOnOutsidePress: false,
-                onSelect: event => onSelect(event.index),
-              }
-            }
+            selectedIndex={selectedIndex}
           />
         )}
       </View>
@@ -114,6 +119,7 @@ export function WpmChart({
 
 const styles = StyleSheet.create({
   chart: { marginLeft: -SPACING.lg, marginRight: -SPACING.md },
+  plot: { pointerEvents: 'box-only' },
   xAxis: {
     flexDirection: 'row',
     marginTop: -SPACING.xs,

@@ -13,7 +13,7 @@ export const speedTestStrings = {
   formatPercent: (percent: number): string => `${Math.floor(percent)}%`,
   start: {
     heading: 'How fast do you type?',
-    subheading: 'The clock starts with your first letter.',
+    subheading: 'Your first letter starts the clock.',
     duration: 'Test length',
     best: (durationSec: number): string => `Your best at ${formatSeconds(durationSec)}:`,
     noBest: (durationSec: number): string => `No best at ${formatSeconds(durationSec)} yet`,

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { createResult } from '../../../test/factories';
-import { AXIS_INTERVAL_COUNT, createWpmAxis, selectResultPoints } from './chartData';
+import {
+  AXIS_INTERVAL_COUNT,
+  createWpmAxis,
+  findNearestPointIndex,
+  selectResultPoints,
+} from './chartData';
 
 function selectPoints(newestFirstWpms) {
   const results = newestFirstWpms.map(wpm => createResult({ wpm }));
@@ -59,4 +64,13 @@ describe('createWpmAxis', () => {
       { seed: 5 },
     );
   });
+});
+
+it.each([
+  [-0.1, 0],
+  [0.2, 1],
+  [0.6, 2],
+  [1.1, 2],
+])('finds the point nearest to fraction %d at index %i', (fraction, expectedIndex) => {
+  expect(findNearestPointIndex([{ x: 0 }, { x: 1 }, { x: 10 }], fraction)).toBe(expectedIndex);
 });

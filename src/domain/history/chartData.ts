@@ -50,3 +50,12 @@ export function createWpmAxis(wpms: readonly number[]): { minWpm: number; stepWp
   const minUnit = Math.max(0, lowUnit - Math.ceil(spareUnits / 2));
   return { minWpm: minUnit * AXIS_UNIT_WPM, stepWpm: stepUnits * AXIS_UNIT_WPM };
 }
+
+/** `fraction` is 0 at the first of `points` and 1 at the last. */
+export function findNearestPointIndex(points: readonly { x: number }[], fraction: number): number {
+  const xValues = points.map(point => point.x);
+  const minX = Math.min(...xValues);
+  const targetX = minX + fraction * (Math.max(...xValues) - minX);
+  const distances = xValues.map(x => Math.abs(x - targetX));
+  return distances.indexOf(Math.min(...distances));
+}

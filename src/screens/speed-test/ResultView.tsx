@@ -1,3 +1,4 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { describeWriteFailure } from '../../components/toast';
 import { WarningBanner } from '../../components/WarningBanner';
 import type { TestReport } from '../../domain/typing-test/testSession';
 import { strings } from '../../localization/strings';
+import type { TabParamList } from '../../navigation/routes';
 import { CARD_GAP, SPACING } from '../../styles/tokens';
 import { PaceCard } from './PaceCard';
 import { ScoreCard } from './ScoreCard';
@@ -30,13 +32,19 @@ export function ResultView({
   onOpenHistory,
   onClose,
 }: ResultViewProps): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const { isSaved, failure, isNewBest, retry } = useResultSave(report.result);
   const isGuarded = useInputGuard();
 
-  // A saved result closes when another tab or the run view opens. An unsaved one keeps its retry.
+  // A saved result closes when another tab opens. An unsaved one stays, with its retry.
   useEffect(
-    () => (isSaved ? navigation.addListener('blur', onClose) : undefined),
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState();
+        if (isSaved && routes[index]?.name !== 'SpeedTest') {
+          onClose();
+        }
+      }),
     [isSaved, navigation, onClose],
   );
 

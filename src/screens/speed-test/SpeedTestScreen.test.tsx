@@ -170,6 +170,16 @@ describe('result view', () => {
     expect(await screen.findByText('Last test')).toBeOnTheScreen();
   });
 
+  it('returns to the start view after a visit to another tab', async () => {
+    await openResultView();
+    await advanceTime(GUARD_DURATION_MS);
+
+    await openTab('History');
+    await openTab('Speed test');
+
+    expect(await screen.findByText('Last test')).toBeOnTheScreen();
+  });
+
   it('keeps the result and names the cause when saving fails', async () => {
     await openUnsavedResult();
 

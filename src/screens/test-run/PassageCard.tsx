@@ -7,7 +7,7 @@ import { useColors } from '../../styles/appTheme';
 import { CARD_SHADOW, RADIUS, SPACING } from '../../styles/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { CharWidthProbe } from './CharWidthProbe';
-import { countVisibleLines, createPassageGrid } from './passageGrid';
+import { chooseFontSize, countVisibleLines, createPassageGrid } from './passageGrid';
 import { PassageView } from './PassageView';
 import type { TestSessionStore } from './TestSessionStore';
 
@@ -51,21 +51,23 @@ export function PassageCard({
   const { fontScale } = useWindowDimensions();
   const [measuredCharWidth, setMeasuredCharWidth] = useState<number>();
   const textWidth = width - PADDING.left - PADDING.right;
+  const textHeight = maxHeight - 2 * PADDING.vertical;
+  const fontSize = chooseFontSize(textWidth, textHeight, fontScale);
   const grid = useMemo(
-    () => createPassageGrid(textWidth, fontScale, measuredCharWidth),
-    [textWidth, fontScale, measuredCharWidth],
+    () => createPassageGrid(fontSize, measuredCharWidth),
+    [fontSize, measuredCharWidth],
   );
   return (
     // Screen readers reach the lines and the field directly, so this is not a control for them.
     <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.area}>
       <View style={styles.cardAndNotice}>
         <View style={[styles.card, { backgroundColor: colors.card }]}>
-          <CharWidthProbe fontSize={grid.fontSize} onMeasure={setMeasuredCharWidth} />
+          <CharWidthProbe fontSize={fontSize} onMeasure={setMeasuredCharWidth} />
           <PassageView
             store={store}
             grid={grid}
             columnCount={Math.floor(textWidth / grid.charWidth)}
-            visibleLineCount={countVisibleLines(maxHeight - 2 * PADDING.vertical, grid)}
+            visibleLineCount={countVisibleLines(textHeight, grid)}
           />
         </View>
         {notice && <Notice {...notice} />}

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   countdown: { flexGrow: 1 },
   largeCountdown: { fontSize: 46, lineHeight: 56, letterSpacing: -1 },
   stat: { minWidth: 72 },
-  compactStat: { minWidth: 50 },
+  compactStat: { minWidth: 58 },
 });

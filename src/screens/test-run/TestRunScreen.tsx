@@ -6,7 +6,7 @@ import {
   View,
   type TextInputInstance,
 } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, screenStyles } from '../../components/Screen';
 import { strings } from '../../localization/strings';
@@ -33,6 +33,10 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
 
   const frame = useSafeAreaFrame();
   const [screenHeight, setScreenHeight] = useState(frame.height);
+  const isCompact = screenHeight < MIN_FULL_HEADER_HEIGHT;
+  // The compact layout means that the keyboard covers the home bar.
+  const { bottom } = useSafeAreaInsets();
+  const marginBottom = SPACING.sm + (isCompact ? 0 : bottom);
   const [passageArea, setPassageArea] = useState({
     width: Math.min(frame.width, MAX_CONTENT_WIDTH) - 2 * PAGE_MARGIN,
     height: frame.height,
@@ -68,12 +72,12 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
       >
         <RunHeader
           store={store}
-          isCompact={screenHeight < MIN_FULL_HEADER_HEIGHT}
+          isCompact={isCompact}
           onClose={() => navigation.goBack()}
           onRestart={restartTest}
         />
         <View
-          style={styles.passageArea}
+          style={[styles.fill, { marginBottom }]}
           onLayout={event => setPassageArea(event.nativeEvent.layout)}
         >
           <TypingField ref={fieldRef} store={store} onFocusChange={setIsFieldFocused} />
@@ -93,5 +97,4 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  passageArea: { flex: 1, marginBottom: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { MAX_FONT_SCALE } from '../../styles/typography';
 
 const FONT_SIZE = 21;
+const MIN_FONT_SIZE = 15;
 const WIDE_FONT_SIZE = 24;
 const WIDE_MIN_WIDTH = 520;
 /** The advance width of JetBrains Mono, as a fraction of the font size. */
@@ -17,19 +18,18 @@ export interface PassageGrid {
   lineHeight: number;
 }
 
-/** Follows the system font scale, as far as `width` still holds the longest word. */
-export function createPassageGrid(
-  width: number,
-  fontScale: number,
-  measuredCharWidth?: number,
-): PassageGrid {
+/** Follows the system font scale, as far as the longest word and two lines still fit. */
+export function chooseFontSize(width: number, height: number, fontScale: number): number {
   const baseFontSize = width >= WIDE_MIN_WIDTH ? WIDE_FONT_SIZE : FONT_SIZE;
-  const fontSize = Math.floor(
-    Math.min(
-      baseFontSize * Math.min(fontScale, MAX_FONT_SCALE),
-      width / MIN_COLUMN_COUNT / CHAR_WIDTH_RATIO,
-    ),
+  const fittedFontSize = Math.min(
+    baseFontSize * Math.min(fontScale, MAX_FONT_SCALE),
+    width / MIN_COLUMN_COUNT / CHAR_WIDTH_RATIO,
+    height / MIN_LINE_COUNT / LINE_HEIGHT_RATIO,
   );
+  return Math.max(MIN_FONT_SIZE, Math.floor(fittedFontSize));
+}
+
+export function createPassageGrid(fontSize: number, measuredCharWidth?: number): PassageGrid {
   return {
     fontSize,
     charWidth: measuredCharWidth ?? fontSize * CHAR_WIDTH_RATIO,
