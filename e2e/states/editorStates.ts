@@ -15,6 +15,15 @@ async function openPeachFizz(page: Page) {
   await getButton(page, 'Save').waitFor();
 }
 
+/** A tablet has no section control: it lists every section, so it scrolls to `optionName`. */
+async function showSection(page: Page, sectionName: string, optionName: string) {
+  if (await page.getByRole('radiogroup', { name: 'What to edit' }).isVisible()) {
+    await chooseOption(page, sectionName);
+  } else {
+    await page.getByRole('radio', { name: optionName }).scrollIntoViewIfNeeded();
+  }
+}
+
 function createEditState(name: string, interact: (page: Page) => Promise<void>): ScreenState {
   return {
     name,
@@ -33,8 +42,8 @@ export const editorStates: ScreenState[] = [
     await chooseOption(page, 'Gradient end colour');
     await getButton(page, 'Colour wheel').click();
   }),
-  createEditState('editor-keys', page => chooseOption(page, 'Keys')),
-  createEditState('editor-font', page => chooseOption(page, 'Font')),
+  createEditState('editor-keys', page => showSection(page, 'Keys', 'Glow')),
+  createEditState('editor-font', page => showSection(page, 'Font', 'Poppins')),
   createEditState('editor-low-contrast', async page => {
     await chooseOption(page, 'Text colour');
     await chooseOption(page, 'Amber');

@@ -25,6 +25,6 @@ export function LivePreview({ width, maxHeight }: LivePreviewProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: RADIUS.card, boxShadow: CARD_SHADOW },
-  keyboard: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  frame: { alignSelf: 'center', borderRadius: RADIUS.button, boxShadow: CARD_SHADOW },
+  keyboard: { borderRadius: RADIUS.button, overflow: 'hidden' },
 });
