@@ -1,44 +1,35 @@
 import type { TestResult } from '../typing-test/testResult';
 
-const MAX_UNSAMPLED_POINT_COUNT = 60;
-const BUCKET_COUNT = 50;
+const MAX_POINT_COUNT = 60;
 
 export const AXIS_INTERVAL_COUNT = 3;
 const AXIS_UNIT_WPM = 5;
 
 export interface ResultPoint {
-  /** The result's index in chronological order. */
+  /** The point's index in chronological order. */
   x: number;
   wpm: number;
   result: TestResult;
 }
 
-function findMedianPoint(points: ResultPoint[]): ResultPoint {
-  points.sort((first, second) => first.wpm - second.wpm);
-  return points[Math.floor(points.length / 2)] as ResultPoint;
+function findMedianResult(results: TestResult[]): TestResult {
+  results.sort((first, second) => first.wpm - second.wpm);
+  return results[Math.floor(results.length / 2)] as TestResult;
 }
 
 /**
- * Returns points, oldest first, for `results`, which is newest first. A long history is reduced to
- * its first, last, slowest and fastest results, and the median result of each of equal buckets.
+ * Returns evenly spaced points, oldest first, for `results`, which is newest first. A history of
+ * more than MAX_POINT_COUNT results is split into equal buckets, each plotted as its median result.
  */
 export function selectResultPoints(results: readonly TestResult[]): ResultPoint[] {
-  const points = [...results].reverse().map((result, x) => ({ x, wpm: result.wpm, result }));
-  if (points.length <= MAX_UNSAMPLED_POINT_COUNT) {
-    return points;
-  }
+  const oldestFirst = [...results].reverse();
+  const bucketCount = Math.min(results.length, MAX_POINT_COUNT);
   const getBucketStart = (index: number): number =>
-    Math.floor((index * points.length) / BUCKET_COUNT);
-  const selectedPoints = new Set([
-    ...points.slice(0, 1),
-    ...points.slice(-1),
-    points.reduce((slowest, point) => (point.wpm < slowest.wpm ? point : slowest)),
-    points.reduce((fastest, point) => (point.wpm > fastest.wpm ? point : fastest)),
-    ...Array.from({ length: BUCKET_COUNT }, (_, index) =>
-      findMedianPoint(points.slice(getBucketStart(index), getBucketStart(index + 1))),
-    ),
-  ]);
-  return [...selectedPoints].sort((first, second) => first.x - second.x);
+    Math.floor((index * results.length) / bucketCount);
+  return Array.from({ length: bucketCount }, (_, x) => {
+    const result = findMedianResult(oldestFirst.slice(getBucketStart(x), getBucketStart(x + 1)));
+    return { x, wpm: result.wpm, result };
+  });
 }
 
 /** Returns round grid values whose AXIS_INTERVAL_COUNT intervals contain all of `wpms`. */
