@@ -8,8 +8,10 @@ import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** Room for two icon buttons or one text button beside a centred title. */
-const HEADER_SIDE_WIDTH = 80;
+/** Room for two icon buttons or one text button. */
+const CONTROLS_WIDTH = 80;
+/** Aligns the chevron, not its touch target, with the page margin. */
+const BACK_BUTTON_OFFSET = -SPACING.md;
 
 interface TitleProps {
   title: string;
@@ -64,15 +66,17 @@ interface NavigationHeaderProps {
   trailing?: ReactNode;
 }
 
-/** The pinned bar of a pushed screen. */
+/** The pinned bar of a pushed screen. A long title takes the space that the sides do not need. */
 export function NavigationHeader({
   title,
-  leading = <BackButton />,
+  leading,
   trailing,
 }: NavigationHeaderProps): ReactElement {
   return (
     <View style={styles.navigationHeader}>
-      <View style={styles.leading}>{leading}</View>
+      <View style={[styles.leading, Boolean(leading) && styles.controls]}>
+        {leading === undefined ? <BackButton /> : leading}
+      </View>
       <AppText
         role="heading"
         variant="button"
@@ -83,7 +87,7 @@ export function NavigationHeader({
       >
         {title}
       </AppText>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={[styles.trailing, Boolean(trailing) && styles.controls]}>{trailing}</View>
     </View>
   );
 }
@@ -110,9 +114,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: SPACING.xs,
   },
-  leading: { flex: 1, minWidth: HEADER_SIDE_WIDTH, flexDirection: 'row' },
-  trailing: { flex: 1, minWidth: HEADER_SIDE_WIDTH, flexDirection: 'row-reverse' },
+  leading: { flex: 1, minWidth: MIN_TARGET_SIZE + BACK_BUTTON_OFFSET, flexDirection: 'row' },
+  trailing: { flex: 1, flexDirection: 'row-reverse' },
+  controls: { minWidth: CONTROLS_WIDTH },
   navigationTitle: { flexShrink: 1 },
-  // Aligns the chevron, not its touch target, with the page margin.
-  backButton: { marginLeft: -SPACING.md },
+  backButton: { marginLeft: BACK_BUTTON_OFFSET },
 });
