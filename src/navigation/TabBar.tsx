@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -17,6 +17,9 @@ const TAB_ICONS = {
   History: 'stats-chart',
   Settings: 'settings',
 } as const;
+
+/** iOS has no trait for a tab. VoiceOver announces the children of a "tabbar" as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** Replaces the stock bar, which sets `fontWeight` on its labels and has a fixed height. */
 export function TabBar({
@@ -35,7 +38,7 @@ export function TabBar({
         selectedTabOptions?.tabBarStyle as StyleProp<ViewStyle>,
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;
