@@ -9,7 +9,7 @@ import { MOTION_DURATION_MS, OVERLAY_SHADOW, PAGE_MARGIN, RADIUS, SPACING } from
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import type { ToastContent } from './toast';
+import { hideToast, type ToastContent } from './toast';
 
 /** These offsets keep a toast clear of a screen's header and of the tab bar. */
 const TOP_OFFSET = 56;
@@ -41,8 +41,10 @@ function ToastCard({ kind = 'success', title, detail, action }: ToastContent): R
             compact
             variant="plain"
             label={action.label}
+            // The toast's swipe gesture otherwise cancels a press that moves more than 2 points.
+            cancelable={false}
             onPress={() => {
-              Toast.hide();
+              hideToast();
               action.onPress();
             }}
           />

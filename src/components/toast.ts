@@ -26,6 +26,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Returns the text under the save error, if the cause of `error` is known. */
 export function describeWriteFailure(error: unknown): string | undefined {
   const cause = findWriteFailureCause(error);

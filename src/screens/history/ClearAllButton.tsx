@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { showSaveError } from '../../components/toast';
+import { hideToast, showSaveError } from '../../components/toast';
 import { useThemeStore } from '../../context/store';
 import { strings } from '../../localization/strings';
 
@@ -14,7 +14,8 @@ export function ClearAllButton({ resultCount }: { resultCount: number }): ReactE
   const [isConfirming, setIsConfirming] = useState(false);
   const clearResults = (): void => {
     setIsConfirming(false);
-    themeStore.clearResults().catch(showSaveError);
+    // The toast of an earlier deletion would still offer to restore its result.
+    themeStore.clearResults().then(hideToast, showSaveError);
   };
   return (
     <>

@@ -66,6 +66,25 @@ it('offers Undo again when restoring fails', async () => {
   expect(getRowWpms()).toEqual([60, 45, 30]);
 });
 
+it("does not let the toast's swipe gesture cancel a press on Undo", async () => {
+  await openHistory();
+  await swipeRowAway(1);
+
+  const { onResponderTerminationRequest } = screen.getByRole('button', { name: 'Undo' }).props;
+
+  expect(onResponderTerminationRequest()).toBe(false);
+});
+
+it('withdraws Undo after Clear all', async () => {
+  await openHistory();
+  await swipeRowAway(1);
+
+  await pressButton('Clear all');
+  await pressButton('Delete all');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('deletes a result through its screen-reader action', async () => {
   await openHistory();
 

@@ -1,6 +1,7 @@
 import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '../../components/Icon';
 import { ResultRow } from '../../components/ResultRow';
@@ -24,20 +25,25 @@ interface SwipeableResultRowProps {
   onDelete(result: TestResult): Promise<boolean>;
 }
 
-function DeleteBackground(): ReactElement {
+function DeleteBackground({ translation }: { translation: SharedValue<number> }): ReactElement {
   const colors = useColors();
+  // Behind a closed row, the fill would show through the antialiased corners of the card.
+  const visibility = useAnimatedStyle(() => ({ opacity: translation.get() < 0 ? 1 : 0 }));
   return (
-    <View
+    <Animated.View
       aria-hidden
-      style={[styles.deleteBackground, { backgroundColor: colors.destructiveFill }]}
+      style={[styles.deleteBackground, { backgroundColor: colors.destructiveFill }, visibility]}
     >
       <Icon name="trash" color="onPrimary" size={22} />
-    </View>
+    </Animated.View>
   );
 }
 
-function renderDeleteBackground(): ReactElement {
-  return <DeleteBackground />;
+function renderDeleteBackground(
+  _progress: SharedValue<number>,
+  translation: SharedValue<number>,
+): ReactElement {
+  return <DeleteBackground translation={translation} />;
 }
 
 /** One slice of the list's card. The first and last slices have its rounded corners. */
