@@ -6,6 +6,7 @@ export class InMemoryStorage implements SharedStorage {
   readonly writtenKeys: string[] = [];
 
   private writeFailure: { code: string; remainingWriteCount: number } | undefined;
+  private writeRelease: Promise<void> | undefined;
   private readonly unreadableKeys = new Set<string>();
 
   constructor(documents: Record<string, string> = {}) {
@@ -15,6 +16,15 @@ export class InMemoryStorage implements SharedStorage {
   /** Rejects one write, after `skippedWriteCount` successful ones. */
   failNextWrite({ code = 'write_failed', skippedWriteCount = 0 } = {}): void {
     this.writeFailure = { code, remainingWriteCount: skippedWriteCount };
+  }
+
+  /** Keeps writes pending until the returned function is called. */
+  holdWrites(): () => void {
+    let releaseWrites = (): void => {};
+    this.writeRelease = new Promise(resolve => {
+      releaseWrites = resolve;
+    });
+    return releaseWrites;
   }
 
   failNextRead(key: string): void {
@@ -29,6 +39,7 @@ export class InMemoryStorage implements SharedStorage {
   }
 
   async write(key: string, json: string): Promise<void> {
+    await this.writeRelease;
     if (this.writeFailure && this.writeFailure.remainingWriteCount-- === 0) {
       const { code } = this.writeFailure;
       this.writeFailure = undefined;

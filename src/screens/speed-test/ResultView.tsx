@@ -35,6 +35,8 @@ export function ResultView({
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const { isSaved, failure, isNewBest, retry } = useResultSave(report.result);
   const isGuarded = useInputGuard();
+  // Closing the view during its save would hide a failure, and lose the result.
+  const areButtonsDisabled = isGuarded || (!isSaved && !failure);
 
   // A saved result closes when another tab opens. An unsaved one stays, with its retry.
   useEffect(
@@ -56,7 +58,7 @@ export function ResultView({
             compact
             variant="plain"
             label={text.done}
-            disabled={isGuarded}
+            disabled={areButtonsDisabled}
             onPress={onClose}
           />
         </ScreenTitle>
@@ -75,13 +77,13 @@ export function ResultView({
         <Button
           variant="secondary"
           label={text.history}
-          disabled={isGuarded}
+          disabled={areButtonsDisabled}
           onPress={onOpenHistory}
           style={styles.action}
         />
         <Button
           label={strings.common.tryAgain}
-          disabled={isGuarded}
+          disabled={areButtonsDisabled}
           onPress={onTryAgain}
           style={styles.action}
         />

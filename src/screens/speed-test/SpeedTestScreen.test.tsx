@@ -188,6 +188,17 @@ describe('result view', () => {
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   });
 
+  it('cannot be closed before its save succeeds or fails', async () => {
+    const { storage } = await renderApp();
+    await startTest();
+    storage.holdWrites();
+    await finishTest(50);
+
+    await advanceTime(GUARD_DURATION_MS);
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
   it('saves the result on retry', async () => {
     const { storage } = await openUnsavedResult();
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +14,6 @@ import { createShareMessage } from './createShareMessage';
 
 /** Share and Delete, for the header of a custom theme. */
 export function CustomThemeButtons({ theme }: { theme: Theme }): ReactElement {
-  const navigation = useNavigation();
   const themeStore = useThemeStore();
   const { platform, shareText } = useServices();
   const isActive = useActiveTheme().id === theme.id;
@@ -29,12 +27,9 @@ export function CustomThemeButtons({ theme }: { theme: Theme }): ReactElement {
 
   const deleteTheme = (): void => {
     setIsConfirming(false);
-    themeStore.deleteTheme(theme.id).then(() => {
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-      showToast({ title: strings.themeDetail.deleted });
-    }, showSaveError);
+    themeStore
+      .deleteTheme(theme.id)
+      .then(() => showToast({ title: strings.themeDetail.deleted }), showSaveError);
   };
 
   return (

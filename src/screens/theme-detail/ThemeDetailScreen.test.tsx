@@ -159,6 +159,19 @@ describe('a custom theme', () => {
     expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
+  it('closes on return from a screen that was opened during its deletion', async () => {
+    const { storage } = await openActiveCustomTheme();
+    const releaseWrites = storage.holdWrites();
+    await pressButton('Delete theme');
+    await pressDialogButton('Delete');
+    await pressButton('Edit');
+    await act(async () => releaseWrites());
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('No custom themes yet')).toBeOnTheScreen();
+  });
+
   it('is shared as a message that names it', async () => {
     const { services } = await openActiveCustomTheme();
 

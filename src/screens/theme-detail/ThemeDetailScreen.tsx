@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +21,7 @@ const MAX_KEYBOARD_HEIGHT_FRACTION = 0.42;
 const MIN_REGULAR_HEIGHT = 660;
 
 /** Keeps returning a deleted theme, so that the screen stays drawn while it closes. */
-function useLastKnownTheme(themeId: string): Theme | undefined {
-  const theme = useThemeById(themeId);
+function useLastKnownTheme(theme: Theme | undefined): Theme | undefined {
   const [lastTheme, setLastTheme] = useState(theme);
   if (theme && theme !== lastTheme) {
     setLastTheme(theme);
@@ -29,8 +29,21 @@ function useLastKnownTheme(themeId: string): Theme | undefined {
   return theme ?? lastTheme;
 }
 
-export function ThemeDetailScreen({ route }: RootScreenProps<'ThemeDetail'>): ReactElement {
-  const theme = useLastKnownTheme(route.params.themeId);
+export function ThemeDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ThemeDetail'>): ReactElement {
+  const storedTheme = useThemeById(route.params.themeId);
+  const theme = useLastKnownTheme(storedTheme);
+  // A deletion can finish while another screen is on top, so this also runs on each return.
+  useFocusEffect(
+    useCallback(() => {
+      if (!storedTheme) {
+        navigation.goBack();
+      }
+    }, [navigation, storedTheme]),
+  );
+
   const frame = useSafeAreaFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
 
