@@ -63,7 +63,7 @@ export function ThemesScreen(): ReactElement {
         renderItem={renderItem}
         initialNumToRender={visibleRowCount}
         maxToRenderPerBatch={2}
-        windowSize={5}
+        windowSize={4}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
