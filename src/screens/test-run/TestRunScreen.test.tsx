@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 import { openTab, pressButton, renderApp } from '../../../test/renderApp';
 import {
@@ -64,9 +64,46 @@ it('cancels the test when the app goes to the background', async () => {
 
   await setAppState('background');
 
-  expect(screen.getByText('Test cancelled')).toBeOnTheScreen();
   await advanceTime(61_000);
   expect(storage.writtenKeys).not.toContain('results');
+});
+
+it('explains the cancellation when the app returns to the foreground', async () => {
+  const { passage } = await openRun();
+  await typeText(passage.slice(0, 10));
+  await setAppState('background');
+  await advanceTime(10_000);
+
+  await setAppState('active');
+
+  expect(screen.getByText('Test cancelled')).toBeOnTheScreen();
+});
+
+describe('on Android, where Back hides the keyboard and keeps the focus', () => {
+  async function hideKeyboard() {
+    await renderApp({ services: { platform: 'android' } });
+    await startTest();
+    await emitKeyboardEvent('keyboardDidHide');
+  }
+
+  async function emitKeyboardEvent(eventName) {
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+    await act(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+  }
+
+  it('says how to bring the keyboard back', async () => {
+    await hideKeyboard();
+
+    expect(screen.getByText('Tap here to type')).toBeOnTheScreen();
+  });
+
+  it('removes that notice when the keyboard is back', async () => {
+    await hideKeyboard();
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.queryByText('Tap here to type')).toBeNull();
+  });
 });
 
 it('keeps running while a system panel makes the app inactive', async () => {

@@ -16,6 +16,7 @@ import { PassageCard, type PassageNotice } from './PassageCard';
 import { RunHeader } from './RunHeader';
 import { useSessionValue } from './TestSessionStore';
 import { TypingField } from './TypingField';
+import { useIsKeyboardDismissed } from './useIsKeyboardDismissed';
 import { useTestExit } from './useTestExit';
 import { useTestSession } from './useTestSession';
 
@@ -44,6 +45,7 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
 
   const fieldRef = useRef<TextInputInstance>(null);
   const [isFieldFocused, setIsFieldFocused] = useState(true);
+  const isKeyboardDismissed = useIsKeyboardDismissed();
   const showKeyboard = (): void => {
     // Android's back button hides the keyboard but keeps the focus, and then focus() does nothing.
     if (!Keyboard.isVisible()) {
@@ -86,7 +88,7 @@ export function TestRunScreen({ route, navigation }: RootScreenProps<'TestRun'>)
             store={store}
             width={passageArea.width}
             maxHeight={passageArea.height}
-            notice={isFieldFocused ? pasteNotice : UNFOCUSED_NOTICE}
+            notice={isFieldFocused && !isKeyboardDismissed ? pasteNotice : UNFOCUSED_NOTICE}
             onPress={showKeyboard}
           />
         </View>

@@ -10,6 +10,16 @@ import { useSessionValue, type TestSessionStore } from './TestSessionStore';
 
 const { run } = strings.speedTest;
 
+/** A toast that is shown in the background expires before the user can read it. */
+function showCancellationOnReturn(): void {
+  const subscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      subscription.remove();
+      showToast({ kind: 'info', title: run.cancelled, detail: run.cancelledDetail });
+    }
+  });
+}
+
 /** Leaves the run view: with a report when the test ends, and without one in the background. */
 export function useTestExit(
   store: TestSessionStore,
@@ -37,7 +47,7 @@ export function useTestExit(
       }
       navigation.goBack();
       if (store.getSession().startedAtMs !== undefined) {
-        showToast({ kind: 'info', title: run.cancelled, detail: run.cancelledDetail });
+        showCancellationOnReturn();
       }
     });
     return () => subscription.remove();
