@@ -92,6 +92,14 @@ describe('launch', () => {
     await expect(new ThemeStore(storage).load()).resolves.toBeUndefined();
   });
 
+  it('repairs damaged settings, so that the keyboards draw the active theme', async () => {
+    const { settings } = createDocuments({ settings: { activeThemeId: 'neon' } });
+
+    const { storage } = await openStore({ settings: settings.slice(0, -1) });
+
+    expect(storage.parseDocument('settings').settings.activeThemeId).toBe('neon');
+  });
+
   it('activates Minimal when the active theme is missing', async () => {
     const { themeStore } = await openStore(
       createDocuments({ settings: { activeThemeId: 'missing' } }),

@@ -151,10 +151,11 @@ export class ThemeStore {
     await this.documents.settings.update(() => content);
   }
 
-  /** Writes settings only if the active theme or its appearance is out of date. */
+  /** Writes settings only if they are out of date, or damaged, which the keyboards draw as Minimal. */
   private async refreshAppearance(): Promise<void> {
     const content = await this.createSettingsContent({});
-    if (JSON.stringify(content) !== JSON.stringify(this.documents.settings.value)) {
+    const { value, condition } = this.documents.settings;
+    if (condition === 'damaged' || JSON.stringify(content) !== JSON.stringify(value)) {
       await this.documents.settings.update(() => content);
     }
   }
