@@ -57,7 +57,12 @@ export function RootNavigator({
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ThemeDetail" component={ThemeDetailScreen} />
-        <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
+        <Stack.Screen
+          name="ThemeEditor"
+          component={ThemeEditorScreen}
+          // After a refused swipe back, the stack would reopen the keyboard over the discard dialog.
+          options={{ keyboardHandlingEnabled: false }}
+        />
         <Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
         <Stack.Screen name="TestRun" component={TestRunScreen} />
         <Stack.Screen name="KeyboardLayout" component={KeyboardLayoutScreen} />

@@ -16,11 +16,11 @@ export function DiscardDialog({ getSaveStatus }: { getSaveStatus(): SaveStatus }
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
+        Keyboard.dismiss();
         if (getSaveStatus() === 'saving') {
           event.preventDefault();
         } else if (getSaveStatus() === 'unsaved' && hasChanges()) {
           event.preventDefault();
-          Keyboard.dismiss();
           setPendingAction(event.data.action);
         }
       }),
