@@ -31,6 +31,7 @@ export function AppText({
         { color: colors[color] },
         centered && styles.centered,
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -40,5 +41,7 @@ export function AppText({
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
   centered: { textAlign: 'center' },
+  // With a fixed line height, a frame that rounds down never fits, and iOS shrinks to 4 points.
+  fitted: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });
