@@ -43,6 +43,27 @@ test('taps on the preview keyboard type into the test field', async ({ page }) =
   await expect(page.getByTestId('test-field')).toHaveText('Hi!');
 });
 
+test('overlapping presses of two thumbs both type', async ({ page, context }) => {
+  await openApp(page);
+  await getButton(page, /^Neon/).click();
+  const [firstTouch, secondTouch] = await Promise.all(
+    ['key-o', 'key-k'].map(async (testId, id) => {
+      await page.getByTestId(testId).hover({ trial: true });
+      const { x, y, width, height } = (await page.getByTestId(testId).boundingBox())!;
+      return { id, x: x + width / 2, y: y + height / 2 };
+    }),
+  );
+  const session = await context.newCDPSession(page);
+
+  for (const type of ['touchStart', 'touchEnd'] as const) {
+    for (const touch of [firstTouch, secondTouch]) {
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints: [touch] });
+    }
+  }
+
+  await expect(page.getByTestId('test-field')).toHaveText('ok');
+});
+
 test('a held key shows its popup', async ({ page }) => {
   await openApp(page);
   await getButton(page, /^Neon/).click();

@@ -10,6 +10,13 @@ const LABEL_GLOW_STROKES = [
   { radiusFraction: 0.6, opacity: 0.14 },
 ];
 
+/**
+ * On iOS, react-native-svg picks the family's face that is nearest to the weight, 400 by default,
+ * which turns Inter-Medium into Inter-Regular. The other families have one face, and neither
+ * platform synthesizes bold at this weight.
+ */
+const LABEL_FONT_WEIGHT = '500';
+
 const LayerPath = memo(function LayerPathView(layer: PathLayer): ReactElement {
   const { pathData, color, opacity, strokeWidth } = layer;
   return strokeWidth === 0 ? (
@@ -31,7 +38,8 @@ interface RunTextProps extends Omit<TextRun, 'paint'> {
 }
 
 const RunText = memo(function RunTextView(props: RunTextProps): ReactElement {
-  const { text, color, glowRadius, ...textProps } = props;
+  const { text, color, glowRadius, ...run } = props;
+  const textProps = { ...run, fontWeight: LABEL_FONT_WEIGHT };
   return (
     <>
       {glowRadius > 0 &&

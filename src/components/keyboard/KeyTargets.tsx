@@ -1,5 +1,6 @@
 import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { Touchable } from 'react-native-gesture-handler';
 
 import type { Frame } from '../../domain/keyboard/frame';
 import type { ShiftState } from '../../domain/keyboard/key';
@@ -33,16 +34,19 @@ export const KeyTargets = memo(function KeyTargetsView({
   setPressedKey,
 }: KeyTargetsProps): ReactElement[] {
   return keys.map(key => (
-    <Pressable
+    <Touchable
       key={key.id}
       testID={`key-${key.id}`}
+      accessible
       role="button"
-      aria-label={getKeyLabel(key, shiftState).accessibilityLabel}
-      android_disableSound
+      accessibilityLabel={getKeyLabel(key, shiftState).accessibilityLabel}
+      // Two thumbs overlap their presses, and React Native's Pressable tracks only one touch.
+      exclusive={false}
+      touchSoundDisabled
       style={getFrameStyle(key.hitFrame, scale)}
       onPress={() => onPress(key)}
       onPressIn={() => setPressedKey(key)}
-      // Pressable delays onPressOut, so the next key may be pressed already.
+      // The other thumb may have pressed the next key already.
       onPressOut={() => setPressedKey(pressedKey => (pressedKey === key ? undefined : pressedKey))}
     />
   ));

@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useServices } from '../../context/services';
 import type { Appearance } from '../../domain/theme/resolveAppearance';
 
 export function KeyboardBackground({
-  appearance,
+  appearance: { backgroundColor, backgroundEndColor },
+  style,
+  children,
   ...viewProps
 }: ViewProps & { appearance: Appearance }): ReactElement {
   const { LinearGradient } = useServices();
   return (
-    <LinearGradient
-      {...viewProps}
-      colors={[appearance.backgroundColor, appearance.backgroundEndColor]}
-    />
+    <View {...viewProps} style={[style, { backgroundColor }]}>
+      {/* As a container on iOS, the gradient would skip its padding and offset its children twice. */}
+      {backgroundEndColor !== backgroundColor && (
+        <LinearGradient
+          colors={[backgroundColor, backgroundEndColor]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { createTheme } from '../../../test/factories';
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -108,6 +109,28 @@ describe('the preview keyboard', () => {
     const keyIds = screen.getAllByTestId(/^key-/).map(key => key.props.testID.slice('key-'.length));
 
     expect(keyIds.slice(0, 16).join('')).toBe('1234567890azerty');
+  });
+
+  it('asks for the medium weight, which selects Inter-Medium among the Inter faces on iOS', async () => {
+    await renderApp();
+    await pressButton(/^Minimal/);
+
+    const labels = screen
+      .getByTestId('keyboard-keys', { includeHiddenElements: true })
+      .queryAll(node => node.props.font?.fontFamily === 'Inter-Medium');
+
+    expect(new Set(labels.map(label => label.props.font.fontWeight))).toEqual(new Set(['500']));
+  });
+
+  it('keeps its padding and keys outside the gradient, which iOS would inset', async () => {
+    const LinearGradient = jest.fn(() => null);
+
+    await openNeon({ services: { LinearGradient } });
+
+    expect(LinearGradient.mock.lastCall[0]).toEqual({
+      colors: expect.any(Array),
+      style: StyleSheet.absoluteFill,
+    });
   });
 
   it('writes nothing to storage', async () => {
