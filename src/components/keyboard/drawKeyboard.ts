@@ -63,19 +63,19 @@ export function drawCategoryBar(
   ];
 }
 
-/** Draws an enlarged copy of a pressed character key above it, joined to it by a stem. */
+/** Draws an enlarged copy of a pressed character key above it, joined to an anchor that covers the key. */
 export function drawPopup(key: Key, scene: KeyboardScene): KeyDrawing {
   const { geometry, appearance, shiftState } = scene;
   const { overhang, neckHeight, screenMargin, maxCornerRadius, labelScale } = sizes.popup;
   const { frame } = key;
   const width = frame.width + 2 * overhang;
-  const head = {
+  const labelFrame = {
     x: Math.min(Math.max(frame.x - overhang, screenMargin), geometry.width - width - screenMargin),
     y: Math.max(frame.y - frame.height - neckHeight, screenMargin),
     width,
     height: frame.height + neckHeight / 2,
   };
-  const stem = { ...frame, y: head.y, height: frame.y + frame.height - head.y };
+  const anchorFrame = { ...frame, y: labelFrame.y, height: frame.y + frame.height - labelFrame.y };
   const paint = getKeyPaints(key, scene).pressed;
   const label = getKeyLabel(key, shiftState);
   const shadows = sizes.popup.shadowStrokeWidths.map(strokeWidth => ({
@@ -85,14 +85,14 @@ export function drawPopup(key: Key, scene: KeyboardScene): KeyDrawing {
     color: BLACK,
     opacity: sizes.popup.shadowOpacity,
   }));
-  // Drawn outside and below the fills, a border outlines the union of head and stem.
+  // Drawn outside and below the fills, a border outlines the union of both frames.
   const outlines = appearance.borders.map(border => ({ ...border, outset: -border.outset }));
   return createKeyDrawing(
     [
-      { shape: roundFrame(stem, appearance.cornerRadius), paint },
-      { shape: roundFrame(head, Math.min(appearance.cornerRadius, maxCornerRadius)), paint },
+      { shape: roundFrame(anchorFrame, appearance.cornerRadius), paint },
+      { shape: roundFrame(labelFrame, Math.min(appearance.cornerRadius, maxCornerRadius)), paint },
     ],
-    [{ label: placeLabel(label, head, appearance, geometry.labelScale * labelScale), paint }],
+    [{ label: placeLabel(label, labelFrame, appearance, geometry.labelScale * labelScale), paint }],
     { underlays: [...shadows, ...outlines], borders: [] },
   );
 }
