@@ -48,6 +48,17 @@ test('a backup brings back the themes after a reset', async ({ page }) => {
   expect(await readDocument(page, 'themes')).toEqual(expectedThemes);
 });
 
+test('a long title uses the empty sides of its header at width 320', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSettings(page);
+  await getButton(page, 'About Keyhue').click();
+
+  await getButton(page, /^Unicode and Emojibase/).click();
+
+  const title = page.getByRole('heading', { name: 'Unicode and Emojibase' });
+  expect(await title.evaluate(element => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
 test('a repeated restore adds nothing', async ({ page }) => {
   await openSettings(page);
   await restoreFile(page, BACKUP_FIXTURE_PATH);

@@ -39,7 +39,7 @@ export function ScreenTitle({ title, children }: TitleProps): ReactElement {
 export function SectionTitle({ title, children }: TitleProps): ReactElement {
   return (
     <View style={styles.sectionTitle}>
-      <AppText role="heading" variant="section">
+      <AppText role="heading" variant="section" style={styles.shrink}>
         {title}
       </AppText>
       {children}
@@ -83,7 +83,7 @@ export function NavigationHeader({
         centered
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.navigationTitle}
+        style={styles.shrink}
       >
         {title}
       </AppText>
@@ -94,6 +94,7 @@ export function NavigationHeader({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   screenTitle: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
@@ -117,6 +118,5 @@ const styles = StyleSheet.create({
   leading: { flex: 1, minWidth: MIN_TARGET_SIZE + BACK_BUTTON_OFFSET, flexDirection: 'row' },
   trailing: { flex: 1, flexDirection: 'row-reverse' },
   controls: { minWidth: CONTROLS_WIDTH },
-  navigationTitle: { flexShrink: 1 },
   backButton: { marginLeft: BACK_BUTTON_OFFSET },
 });

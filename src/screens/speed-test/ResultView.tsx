@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 0 },
   cards: { paddingBottom: SPACING.sm },
   actions: { flexDirection: 'row', gap: CARD_GAP, paddingVertical: SPACING.sm },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -1,5 +1,11 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -7,6 +13,7 @@ import { CardSurface } from '../../components/surfaces';
 import { strings } from '../../localization/strings';
 import { useColors } from '../../styles/appTheme';
 import { SPACING } from '../../styles/tokens';
+import { MAX_FONT_SCALE } from '../../styles/typography';
 
 const LINE_HEIGHT = 26;
 
@@ -19,6 +26,7 @@ interface TestFieldProps {
 export function TestField({ text, onClear }: TestFieldProps): ReactElement {
   const colors = useColors();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const minHeight = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <CardSurface style={styles.card}>
       <View style={styles.body}>
@@ -27,7 +35,7 @@ export function TestField({ text, onClear }: TestFieldProps): ReactElement {
         </AppText>
         <ScrollView
           ref={scrollViewRef}
-          style={styles.scrollView}
+          style={[styles.scrollView, { minHeight, flexBasis: minHeight }]}
           onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
         >
           <AppText testID="test-field" aria-live="polite" style={styles.text}>
@@ -56,7 +64,7 @@ export function TestField({ text, onClear }: TestFieldProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row' },
   body: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: 10 },
-  scrollView: { flexGrow: 1, flexBasis: LINE_HEIGHT, minHeight: LINE_HEIGHT },
+  scrollView: { flexGrow: 1 },
   text: { fontSize: 19, lineHeight: LINE_HEIGHT },
   caret: { width: 2, height: 20, borderRadius: 1, transform: [{ translateY: 3 }] },
 });

@@ -142,6 +142,14 @@ describe('the preview keyboard', () => {
   });
 });
 
+it('keeps a whole line of the test field visible at the 200% font scale that Jest reports', async () => {
+  await openNeon();
+
+  const scrollView = screen.getByTestId('test-field').parent.parent;
+
+  expect(scrollView).toHaveStyle({ minHeight: 52 });
+});
+
 describe('a built-in theme', () => {
   it('has no Edit or Share, and only the delete key', async () => {
     await openNeon();

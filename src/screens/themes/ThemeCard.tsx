@@ -11,6 +11,7 @@ import type { Theme } from '../../domain/theme/theme';
 import { strings } from '../../localization/strings';
 import { useColors } from '../../styles/appTheme';
 import { CARD_SHADOW, RADIUS, SPACING } from '../../styles/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 
 const BADGE_SIZE = 22;
 const RING_WIDTH = 2.5;
@@ -40,10 +41,15 @@ export const ThemeCard = memo(function ThemeCardView({
       </View>
       <View style={styles.caption}>
         <View style={styles.names}>
-          <AppText variant="row" numberOfLines={2}>
+          <AppText variant="row" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {theme.name}
           </AppText>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {fontName}
           </AppText>
         </View>

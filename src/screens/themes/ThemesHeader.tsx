@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ import { StorageNoticeBanner } from '../../components/StorageNoticeBanner';
 import { Card } from '../../components/surfaces';
 import { strings } from '../../localization/strings';
 import { CARD_GAP, SPACING } from '../../styles/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { GroupTitle } from './GroupTitle';
 
 /** Everything above the first card. `children` follow the "My themes" title. */
@@ -19,6 +20,7 @@ export function ThemesHeader({
   children,
 }: PropsWithChildren<{ customThemeCount: number }>): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const openEditor = (): void => navigation.navigate('ThemeEditor', { mode: 'create' });
   return (
     <View style={styles.header}>
@@ -42,8 +44,8 @@ export function ThemesHeader({
       <StorageNoticeBanner />
       <GroupTitle title={strings.themes.myThemes} themeCount={customThemeCount} />
       {customThemeCount === 0 && (
-        <Card style={styles.emptyCard}>
-          <AppText variant="row" style={styles.emptyTitle}>
+        <Card style={[styles.emptyCard, !hasLargeText && styles.emptyRow]}>
+          <AppText variant="row" style={!hasLargeText && styles.emptyTitle}>
             {strings.themes.emptyTitle}
           </AppText>
           <Button compact label={strings.themes.createTheme} onPress={openEditor} />
@@ -57,11 +59,7 @@ export function ThemesHeader({
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP, marginBottom: CARD_GAP },
   importButton: { marginRight: SPACING.sm },
-  emptyCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  emptyCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  emptyRow: { flexDirection: 'row', alignItems: 'center' },
   emptyTitle: { flex: 1 },
 });

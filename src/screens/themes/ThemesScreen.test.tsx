@@ -72,3 +72,11 @@ it('explains recovered data until the notice is acknowledged', async () => {
 
   expect(screen.queryByText('Some of your themes were damaged')).toBeNull();
 });
+
+it('stacks the empty state at the 200% font scale that Jest reports', async () => {
+  await renderApp();
+
+  const title = await screen.findByText('No custom themes yet');
+
+  expect(title.parent).not.toHaveStyle({ flexDirection: 'row' });
+});
