@@ -66,14 +66,14 @@ export function drawCategoryBar(
 /** Draws an enlarged copy of a pressed character key above it, joined to an anchor that covers the key. */
 export function drawPopup(key: Key, scene: KeyboardScene): KeyDrawing {
   const { geometry, appearance, shiftState } = scene;
-  const { overhang, neckHeight, screenMargin, maxCornerRadius, labelScale } = sizes.popup;
+  const { overhang, transitionHeight, screenMargin, maxCornerRadius, labelScale } = sizes.popup;
   const { frame } = key;
   const width = frame.width + 2 * overhang;
   const labelFrame = {
     x: Math.min(Math.max(frame.x - overhang, screenMargin), geometry.width - width - screenMargin),
-    y: Math.max(frame.y - frame.height - neckHeight, screenMargin),
+    y: Math.max(frame.y - frame.height - transitionHeight, screenMargin),
     width,
-    height: frame.height + neckHeight / 2,
+    height: frame.height + transitionHeight / 2,
   };
   const anchorFrame = { ...frame, y: labelFrame.y, height: frame.y + frame.height - labelFrame.y };
   const paint = getKeyPaints(key, scene).pressed;
