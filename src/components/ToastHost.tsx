@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useColors } from '../styles/appTheme';
+import { InverseThemeProvider, useColors } from '../styles/appTheme';
 import { MOTION_DURATION_MS, OVERLAY_SHADOW, PAGE_MARGIN, RADIUS, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -56,7 +56,12 @@ function ToastCard({ kind = 'success', title, detail, action }: ToastContent): R
 
 // A hidden toast renders nothing, so that screen readers cannot reach its text or action.
 const TOAST_CONFIG: ToastConfig = {
-  app: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null),
+  app: ({ isVisible, props }) =>
+    isVisible ? (
+      <InverseThemeProvider>
+        <ToastCard {...props} />
+      </InverseThemeProvider>
+    ) : null,
 };
 
 export function ToastHost(): ReactElement {

@@ -18,6 +18,12 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactElement 
   );
 }
 
+/** Gives `children` the other colour scheme, so that an overlay stands out from the cards. */
+export function InverseThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { isDark } = useTheme();
+  return <ThemeProvider theme={isDark ? LIGHT_THEME : DARK_THEME}>{children}</ThemeProvider>;
+}
+
 export function useColors(): Colors {
   return useTheme().colors;
 }
