@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -14,6 +15,9 @@ import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { Confetti } from './Confetti';
 
 const text = strings.speedTest;
+
+/** Below this screen height the score and its details share one row, so that neither scrolls. */
+const MIN_STACKED_HEIGHT = 500;
 
 function PersonalBestBadge(): ReactElement {
   const colors = useColors();
@@ -34,10 +38,12 @@ interface ScoreCardProps {
 
 export function ScoreCard({ report, isNewBest }: ScoreCardProps): ReactElement {
   const { result, consistency } = report;
+  const { width, height } = useSafeAreaFrame();
+  const isSideBySide = height < MIN_STACKED_HEIGHT && width > height;
   return (
-    <Card style={styles.card}>
-      {isNewBest && <Confetti />}
-      <View>
+    <Card style={isSideBySide && styles.row}>
+      <View style={isSideBySide && styles.half}>
+        {isNewBest && <Confetti />}
         {isNewBest && <PersonalBestBadge />}
         <View accessible>
           <AppText
@@ -53,25 +59,29 @@ export function ScoreCard({ report, isNewBest }: ScoreCardProps): ReactElement {
             {text.result.wordsPerMinute}
           </AppText>
         </View>
+      </View>
+      <View style={isSideBySide && styles.half}>
         <AppText role="heading" variant="heading" centered style={styles.feedback}>
           {result.feedback}
         </AppText>
         <AppText color="secondaryText" centered>
           {getRemark(result)}
         </AppText>
+        <Divider style={styles.divider} />
+        <StatRow>
+          <Stat label={text.accuracy} value={text.formatAccuracy(result.accuracy)} />
+          <Stat label={text.result.time} value={text.formatSeconds(result.elapsedSec)} />
+          <Stat label={text.result.consistency} value={text.formatPercent(consistency)} />
+        </StatRow>
       </View>
-      <Divider />
-      <StatRow>
-        <Stat label={text.accuracy} value={text.formatAccuracy(result.accuracy)} />
-        <Stat label={text.result.time} value={text.formatSeconds(result.elapsedSec)} />
-        <Stat label={text.result.consistency} value={text.formatPercent(consistency)} />
-      </StatRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.sm },
+  half: { flex: 1 },
+  divider: { marginVertical: SPACING.md },
   badge: {
     alignSelf: 'center',
     flexDirection: 'row',
