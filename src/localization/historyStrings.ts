@@ -6,7 +6,7 @@ export const historyStrings = {
   yesterday: 'Yesterday',
   best: 'Best',
   average: 'Average',
-  tests: 'Tests',
+  formatCountLabel: (count: number): string => (count === 1 ? 'Test' : 'Tests'),
   formatCount,
   filter: 'Filter by test length',
   allDurations: 'All',

@@ -134,14 +134,14 @@ it('confirms Clear all with the total, whatever the filter', async () => {
 
 it.each([
   ['All', ['Best: 60.0', 'Average: 45.0', 'Tests: 3']],
-  ['30 s', ['Best: 45.0', 'Average: 45.0', 'Tests: 1']],
+  ['30 s', ['Best: 45.0', 'Average: 45.0', 'Test: 1']],
   ['120 s', ['Best: –', 'Average: –', 'Tests: 0']],
 ])('summarizes the results of the filter %s', async (filter, expectedLabels) => {
   await openHistory();
 
   await chooseFilter(filter);
 
-  const stats = screen.getAllByLabelText(/^(Best|Average|Tests):/);
+  const stats = screen.getAllByLabelText(/^(Best|Average|Tests?):/);
   expect(stats.map(stat => stat.props['aria-label'])).toEqual(expectedLabels);
 });
 

@@ -22,7 +22,7 @@ export function SummaryCard({ bestWpm, averageWpm, resultCount }: SummaryCardPro
       <StatRow>
         <Stat label={text.best} value={formatOptionalWpm(bestWpm)} />
         <Stat label={text.average} value={formatOptionalWpm(averageWpm)} />
-        <Stat label={text.tests} value={text.formatCount(resultCount)} />
+        <Stat label={text.formatCountLabel(resultCount)} value={text.formatCount(resultCount)} />
       </StatRow>
     </Card>
   );
