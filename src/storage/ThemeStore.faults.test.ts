@@ -164,6 +164,17 @@ describe('a damaged document', () => {
     expect(listBackups(storage)).toEqual([damagedThemes]);
   });
 
+  it('still lets a recovered theme be applied', async () => {
+    const { storage, themeStore } = await openStore({
+      ...createDocuments(),
+      themes: damagedThemes,
+    });
+
+    await themeStore.saveSettings({ activeThemeId: activeTheme.id });
+
+    expect(storage.parseDocument('settings').customAppearance.backgroundColor).toBe('#FFC59E');
+  });
+
   it('is not replaced when its backup fails', async () => {
     const { storage, themeStore } = await openDamagedStore();
     storage.failNextWrite();

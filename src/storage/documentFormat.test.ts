@@ -66,6 +66,16 @@ describe('rows', () => {
     });
   });
 
+  it('keeps the rows of a document without a version, and reports it', () => {
+    const text = JSON.stringify({ themes: [theme] });
+
+    expect(decodeDocument(THEMES_FORMAT, text)).toEqual({ value: [theme], condition: 'damaged' });
+  });
+
+  it('rejects a timestamp in month 13', () => {
+    expect(decodeThemes([{ ...theme, createdAt: '2027-13-05T09:00:00.000Z' }]).value).toEqual([]);
+  });
+
   it('keeps one of two identical rows', () => {
     expect(decodeThemes([theme, theme])).toEqual({ value: [theme], condition: 'damaged' });
   });

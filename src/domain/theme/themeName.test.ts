@@ -41,6 +41,12 @@ describe('createUnusedName', () => {
     expect(createUnusedName('🌙'.repeat(30), new Set(), ' copy')).toBe(`${'🌙'.repeat(25)} copy`);
   });
 
+  it('leaves one space before the suffix when the cut follows a space', () => {
+    const name = createUnusedName(`${'a'.repeat(24)} bcdef`, new Set(), ' copy');
+
+    expect(name).toBe(`${'a'.repeat(24)} copy`);
+  });
+
   it('returns distinct names of at most 30 code points for any base name', () => {
     const baseNames = fc.string({ unit: 'binary', minLength: 1, maxLength: 40 });
     fc.assert(
