@@ -7,25 +7,49 @@ import type { TestResult } from '../../src/domain/typing-test/testResult';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-const SAMPLE_NAMES = ['Peach Fizz', 'Night Shift', 'Mint Tea', 'Deep End', 'Paper Moon'];
+const SAMPLE_PALETTES = [
+  {
+    name: 'Peach Fizz',
+    keyColor: '#FFF4EA',
+    keyTextColor: '#7A2248',
+    backgroundColor: '#FFC59E',
+    backgroundEndColor: '#FF8FA3',
+    accentColor: '#7A2248',
+  },
+  {
+    name: 'Night Shift',
+    keyColor: '#1E1B3A',
+    keyTextColor: '#FFD9A0',
+    backgroundColor: '#2B1F5C',
+    backgroundEndColor: '#0D0B1F',
+    accentColor: '#FF9F5A',
+  },
+  {
+    name: 'Mint Tea',
+    keyColor: '#F4FFF9',
+    keyTextColor: '#14573F',
+    backgroundColor: '#A9E8CD',
+    backgroundEndColor: null,
+    accentColor: '#14805A',
+  },
+];
 
 function pickCyclically<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
-/** Returns themes that pair a built-in theme's colours with another's font, newest first. */
+/** Returns themes that pair a sample palette with a built-in theme's font and keys, newest first. */
 export function createSampleThemes(themeCount: number): Theme[] {
   return Array.from({ length: themeCount }, (_, index) => {
-    const { fontFamily, fontSize } = pickCyclically(BUILT_IN_THEMES, index + 4);
-    const cycle = Math.floor(index / SAMPLE_NAMES.length);
+    const palette = pickCyclically(SAMPLE_PALETTES, index);
+    const cycle = Math.floor(index / SAMPLE_PALETTES.length);
     const timestamp = new Date(Date.now() - (index + 1) * HOUR_MS).toISOString();
     return {
-      ...pickCyclically(BUILT_IN_THEMES, index * 7 + 12),
+      ...pickCyclically(BUILT_IN_THEMES, index + 4),
+      ...palette,
       id: `sample-${index}`,
-      name: pickCyclically(SAMPLE_NAMES, index) + (cycle === 0 ? '' : ` ${cycle + 1}`),
+      name: palette.name + (cycle === 0 ? '' : ` ${cycle + 1}`),
       builtIn: false,
-      fontFamily,
-      fontSize,
       createdAt: timestamp,
       updatedAt: timestamp,
     };
