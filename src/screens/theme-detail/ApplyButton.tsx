@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { showSaveError } from '../../components/toast';
+import { hideToast, showSaveError } from '../../components/toast';
 import { useThemeStore } from '../../context/store';
 import { useActiveTheme } from '../../hooks/useThemes';
 import { strings } from '../../localization/strings';
@@ -18,6 +18,8 @@ export function ApplyButton({ themeId }: { themeId: string }): ReactElement {
   const isActive = useActiveTheme().id === themeId;
 
   const applyTheme = (): void => {
+    // A toast that asks for Apply, or for another try, is out of date from here.
+    hideToast();
     themeStore
       .saveSettings({ activeThemeId: themeId })
       .then(

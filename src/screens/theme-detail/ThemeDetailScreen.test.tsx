@@ -48,6 +48,16 @@ describe('Apply', () => {
     expect(await screen.findByText('Applied')).toBeOnTheScreen();
   });
 
+  it('withdraws the save error on a retry', async () => {
+    const { storage } = await openNeon();
+    storage.failNextWrite();
+    await pressButton('Apply');
+
+    await pressButton('Apply');
+
+    expect(screen.queryByText("Couldn't save, try again")).toBeNull();
+  });
+
   it('names a full disk under the save error', async () => {
     const { storage } = await openNeon();
     storage.failNextWrite({ code: 'disk_full' });
