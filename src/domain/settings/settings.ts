@@ -7,7 +7,6 @@ export const LAYOUT_IDS = ['qwerty', 'azerty', 'qwertz', 'dvorak', 'colemak'] as
 export type LayoutId = (typeof LAYOUT_IDS)[number];
 
 export const KEYBOARD_HEIGHTS = ['short', 'medium', 'tall'] as const;
-export type KeyboardHeight = (typeof KEYBOARD_HEIGHTS)[number];
 
 export const TEST_DURATIONS_SEC = [30, 60, 120] as const;
 export type TestDurationSec = (typeof TEST_DURATIONS_SEC)[number];
