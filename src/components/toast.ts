@@ -36,10 +36,11 @@ export function describeWriteFailure(error: unknown): string | undefined {
   return cause && strings.storage.writeFailureCauses[cause];
 }
 
-export function showSaveError(error: unknown): void {
+export function showSaveError(error: unknown, action?: ToastContent['action']): void {
   showToast({
     kind: 'error',
     title: strings.storage.saveError,
     detail: describeWriteFailure(error),
+    action,
   });
 }

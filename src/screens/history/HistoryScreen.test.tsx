@@ -66,6 +66,16 @@ it('offers Undo again when restoring fails', async () => {
   expect(getRowWpms()).toEqual([60, 45, 30]);
 });
 
+it('names a full disk when restoring fails', async () => {
+  const { storage } = await openHistory();
+  await swipeRowAway(1);
+  storage.failNextWrite({ code: 'disk_full' });
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
+});
+
 it("does not let the toast's swipe gesture cancel a press on Undo", async () => {
   await openHistory();
   await swipeRowAway(1);

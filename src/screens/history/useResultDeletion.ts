@@ -12,9 +12,7 @@ export function useResultDeletion(): (result: TestResult) => Promise<boolean> {
     async result => {
       // After a failed undo the toast holds the only copy of the result, so it offers undo again.
       const restoreResult = (): void => {
-        themeStore
-          .addResult(result)
-          .catch(() => showToast({ kind: 'error', title: strings.storage.saveError, action }));
+        themeStore.addResult(result).catch(error => showSaveError(error, action));
       };
       const action = { label: strings.history.undo, onPress: restoreResult };
       try {
